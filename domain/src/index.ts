@@ -1,0 +1,18 @@
+export * from './errors';
+export * from './format';
+export * from './limits';
+export * from './order';
+export * from './permissions';
+export * from './phone';
+export * from './time';
+export * from './transitions';
+export type * from './types/appointment';
+export type * from './types/clinic';
+export * from './types/enums';
+export * from './types/envelope';
+export type * from './types/notification';
+export type * from './types/patient';
+export type * from './types/public';
+export * from './types/realtime';
+export type * from './types/schedule';
+export * from './windows';
