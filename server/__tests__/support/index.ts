@@ -1,0 +1,5 @@
+export * from './api';
+export * from './assertions';
+export * from './fixtures';
+export * from './sockets';
+export * from './testServer';

@@ -1,0 +1,7 @@
+import { resetMailJob } from './modules/auth/password.job';
+import { dayCloseJob } from './modules/schedules/dayClose.job';
+import { invitationMailJob } from './modules/staff/invitation.job';
+import { pruneJob } from './modules/retention/prune.job';
+import type { Job } from './shared/jobs/jobQueue';
+
+export const jobs: Job<never>[] = [resetMailJob, invitationMailJob, dayCloseJob, pruneJob];

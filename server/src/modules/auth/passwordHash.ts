@@ -1,0 +1,14 @@
+import bcrypt from 'bcrypt';
+import pLimit from 'p-limit';
+
+const BCRYPT_COST = 11;
+/** Leaves half of libuv's four threads for compression and file reads. */
+const limitConcurrency = pLimit(2);
+
+export function hashPassword(password: string): Promise<string> {
+  return limitConcurrency(() => bcrypt.hash(password, BCRYPT_COST));
+}
+
+export function verifyPassword(password: string, passwordHash: string): Promise<boolean> {
+  return limitConcurrency(() => bcrypt.compare(password, passwordHash));
+}

@@ -1,0 +1,125 @@
+import { once } from 'node:events';
+import { setTimeout as delay } from 'node:timers/promises';
+import type { Schedule, ScheduleUpdate } from '@turnwell/domain';
+import pg from 'pg';
+import { CONNECTION_TIMEOUTS } from '../database/connection';
+import type { Logger } from '../logger';
+
+/** What server processes tell each other. Events hold ids only. */
+export type BusEvent =
+  | ({ type: 'schedule'; clinicId: string; doctorId: string } & ScheduleUpdate)
+  | { type: 'notification'; id: string; userId: string }
+  /** The clinic's settings, doctors or display key changed. */
+  | { type: 'clinic'; clinicId: string }
+  /** The user's sessions or memberships changed. */
+  | { type: 'user'; userId: string };
+
+export interface BusSubscriber {
+  onEvent: (event: BusEvent) => void;
+  /** Events published while the connection was down are lost. */
+  onReconnect: () => void;
+}
+
+const CHANNEL = 'turnwell_events';
+const RECONNECT_DELAY_MS = 500;
+const HEARTBEAT_INTERVAL_MS = 10_000;
+
+export function createScheduleEvent({
+  id,
+  clinicId,
+  doctorId,
+  version,
+}: Pick<Schedule, 'id' | 'clinicId' | 'doctorId' | 'version'>): BusEvent {
+  return { type: 'schedule', clinicId, doctorId, scheduleId: id, version };
+}
+
+/** Delivers each published event to every process, this one included, over LISTEN and NOTIFY. */
+export class EventBus {
+  private client: pg.Client | null = null;
+  private readonly pendingEvents: BusEvent[] = [];
+  private activeFlush: Promise<void> | null = null;
+  private heartbeatTimer?: NodeJS.Timeout;
+  private isStopped = false;
+
+  constructor(
+    private readonly connectionString: string,
+    private readonly logger: Logger,
+  ) {}
+
+  async start(subscriber: BusSubscriber): Promise<void> {
+    await this.connect(subscriber);
+    // An empty flush detects a connection that died without closing.
+    this.heartbeatTimer = setInterval(() => this.publish([]), HEARTBEAT_INTERVAL_MS);
+    void this.maintainConnection(subscriber);
+  }
+
+  publish(events: BusEvent[]): void {
+    this.pendingEvents.push(...events);
+    if (this.client) this.activeFlush ??= this.flushEvents(this.client);
+  }
+
+  async stop(): Promise<void> {
+    this.isStopped = true;
+    clearInterval(this.heartbeatTimer);
+    await this.activeFlush;
+    await this.client?.end();
+  }
+
+  private async connect(subscriber: BusSubscriber): Promise<void> {
+    const client = new pg.Client({
+      connectionString: this.connectionString,
+      ...CONNECTION_TIMEOUTS,
+    });
+    client.on('error', (error) => this.closeBrokenClient(client, error));
+    client.on('notification', ({ payload = '' }) => subscriber.onEvent(JSON.parse(payload)));
+    try {
+      await client.connect();
+      await client.query(`listen ${CHANNEL}`);
+    } catch (error) {
+      this.closeBrokenClient(client, error);
+      throw error;
+    }
+    if (this.isStopped) await client.end();
+    else this.client = client;
+  }
+
+  private async maintainConnection(subscriber: BusSubscriber): Promise<void> {
+    while (!this.isStopped) {
+      if (this.client) await once(this.client, 'end').catch(() => undefined);
+      this.client = null;
+      if (this.isStopped) return;
+      try {
+        await this.connect(subscriber);
+        this.publish([]);
+        subscriber.onReconnect();
+      } catch {
+        await delay(RECONNECT_DELAY_MS);
+      }
+    }
+  }
+
+  /** Events that arrive during one round trip share the next. After a failure they stay pending. */
+  private async flushEvents(client: pg.Client): Promise<void> {
+    try {
+      do {
+        const payloads = this.pendingEvents.map((event) => JSON.stringify(event));
+        await client.query({
+          name: 'publish_events',
+          text: `select count(pg_notify('${CHANNEL}', payload)) from unnest($1::text[]) payload`,
+          values: [payloads],
+        });
+        this.pendingEvents.splice(0, payloads.length);
+      } while (this.pendingEvents.length > 0);
+    } catch (error) {
+      this.closeBrokenClient(client, error);
+    } finally {
+      this.activeFlush = null;
+    }
+  }
+
+  private closeBrokenClient(client: pg.Client, error: unknown): void {
+    if (client === this.client)
+      this.logger.warn({ event: 'bus.disconnected', error }, 'LISTEN connection lost');
+    client.connection.stream.destroy();
+  }
+}
