@@ -14,5 +14,6 @@ export type * from './types/notification';
 export type * from './types/patient';
 export type * from './types/public';
 export * from './types/realtime';
+export type * from './types/report';
 export type * from './types/schedule';
 export * from './windows';
