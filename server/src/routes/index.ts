@@ -8,6 +8,7 @@ import { doctorRoutes } from '../modules/doctors/doctor.routes';
 import { notificationRoutes } from '../modules/notifications/notification.routes';
 import { patientRoutes } from '../modules/patients/patient.routes';
 import { queueRoutes } from '../modules/queue/queue.routes';
+import { reportRoutes } from '../modules/reports/report.routes';
 import { scheduleRoutes } from '../modules/schedules/schedule.routes';
 import { staffRoutes } from '../modules/staff/staff.routes';
 import { ticketRoutes } from '../modules/tickets/ticket.routes';
@@ -28,6 +29,7 @@ export const routes: Route[] = [
   ...clinicRoutes,
   ...doctorRoutes,
   ...staffRoutes,
+  ...reportRoutes,
   ...activityRoutes,
   ...systemRoutes,
 ];
