@@ -16,13 +16,18 @@ export type BusEvent =
 
 export interface BusSubscriber {
   onEvent: (event: BusEvent) => void;
-  /** Events published while the connection was down are lost. */
+  /** Events may have been lost: this connection was down, or another process's ended. */
   onReconnect: () => void;
 }
 
 const CHANNEL = 'turnwell_events';
 const RECONNECT_DELAY_MS = 500;
-const HEARTBEAT_INTERVAL_MS = 10_000;
+/**
+ * Their sum is below the pool's query timeout, so a stall that leaves a commit's outcome unknown
+ * also resets this connection, which makes sockets refetch.
+ */
+const HEARTBEAT_INTERVAL_MS = 1000;
+const QUERY_TIMEOUT_MS = 3000;
 
 export function createScheduleEvent({
   id,
@@ -38,6 +43,8 @@ export class EventBus {
   private client: pg.Client | null = null;
   private readonly pendingEvents: BusEvent[] = [];
   private activeFlush: Promise<void> | null = null;
+  /** The PostgreSQL backend of each server process's LISTEN connection. */
+  private peerProcessIds = new Set<number>();
   private heartbeatTimer?: NodeJS.Timeout;
   private isStopped = false;
 
@@ -48,8 +55,10 @@ export class EventBus {
 
   async start(subscriber: BusSubscriber): Promise<void> {
     await this.connect(subscriber);
-    // An empty flush detects a connection that died without closing.
-    this.heartbeatTimer = setInterval(() => this.publish([]), HEARTBEAT_INTERVAL_MS);
+    this.heartbeatTimer = setInterval(
+      () => void this.checkPeers(subscriber),
+      HEARTBEAT_INTERVAL_MS,
+    );
     void this.maintainConnection(subscriber);
   }
 
@@ -69,12 +78,17 @@ export class EventBus {
     const client = new pg.Client({
       connectionString: this.connectionString,
       ...CONNECTION_TIMEOUTS,
+      query_timeout: QUERY_TIMEOUT_MS,
+      pipeline: true,
     });
     client.on('error', (error) => this.closeBrokenClient(client, error));
-    client.on('notification', ({ payload = '' }) => subscriber.onEvent(JSON.parse(payload)));
+    client.on('notification', ({ processId, payload = '' }) => {
+      this.peerProcessIds.add(processId);
+      subscriber.onEvent(JSON.parse(payload));
+    });
     try {
       await client.connect();
-      await client.query(`listen ${CHANNEL}`);
+      await client.query(`set application_name = ${CHANNEL}; listen ${CHANNEL}`);
     } catch (error) {
       this.closeBrokenClient(client, error);
       throw error;
@@ -95,6 +109,27 @@ export class EventBus {
       } catch {
         await delay(RECONNECT_DELAY_MS);
       }
+    }
+  }
+
+  /**
+   * A process that dies between a commit and its NOTIFY never publishes that event, so the loss of a
+   * peer counts as a reconnect. The query also detects a connection that died without closing.
+   */
+  private async checkPeers(subscriber: BusSubscriber): Promise<void> {
+    const { client } = this;
+    if (!client) return;
+    const previousIds = [...this.peerProcessIds];
+    try {
+      const { rows } = await client.query<{ pid: number }>({
+        name: 'select_peers',
+        text: `select pid from pg_stat_activity
+          where datname = current_database() and application_name = '${CHANNEL}'`,
+      });
+      this.peerProcessIds = new Set(rows.map(({ pid }) => pid));
+      if (previousIds.some((id) => !this.peerProcessIds.has(id))) subscriber.onReconnect();
+    } catch (error) {
+      this.closeBrokenClient(client, error);
     }
   }
 
