@@ -10,6 +10,11 @@ export type PooledDatabase = NodePgDatabase & { $client: pg.Pool };
 
 /** Both are under 5 s, so that a request fails with 503 instead of hanging. */
 export const CONNECTION_TIMEOUTS = { connectionTimeoutMillis: 3000, query_timeout: 4500 };
+/**
+ * PostgreSQL ends what this process has abandoned. Otherwise a frozen or unreachable process keeps
+ * its row locks, and every request that timed out behind them keeps a backend.
+ */
+const SESSION_TIMEOUTS = { statement_timeout: 5000, idle_in_transaction_session_timeout: 8000 };
 const POOL_SIZE = 10;
 const DRIZZLE_OPTIONS = { casing: 'snake_case' } as const;
 
@@ -20,7 +25,12 @@ types.setTypeParser(pg.types.builtins.TIME, parseWallTime);
 types.setTypeParser(pg.types.builtins.TIMESTAMPTZ, parseInstant);
 
 export function createPool(options: pg.PoolConfig, logger: Logger): pg.Pool {
-  const pool = new pg.Pool({ ...CONNECTION_TIMEOUTS, keepAlive: true, ...options });
+  const pool = new pg.Pool({
+    ...CONNECTION_TIMEOUTS,
+    ...SESSION_TIMEOUTS,
+    keepAlive: true,
+    ...options,
+  });
   const logError = (error: Error): void =>
     logger.warn({ event: 'database.disconnected', error }, 'Database connection lost');
   // Without both listeners, a PostgreSQL restart raises an uncaught exception.

@@ -1,7 +1,7 @@
 import pg from 'pg';
 
-/** SQLSTATE classes: connection, rollback (deadlock), resources, operator intervention. */
-const TRANSIENT_SQL_STATE = /^(08|40|53|57)/;
+/** SQLSTATE classes: connection, rollback (deadlock), resources, intervention; idle timeout. */
+const TRANSIENT_SQL_STATE = /^(08|40|53|57|25P03)/;
 /** The driver reports lost connections and timeouts as plain errors without a code. */
 const DRIVER_FAILURE =
   /^(Connection terminated|Query read timeout|timeout e|Client .* not queryable)/;
