@@ -2,7 +2,9 @@ import { sql } from 'drizzle-orm';
 import { Logger as WorkerLogger, parseCronItems, run, type Task } from 'graphile-worker';
 import type { ServerContext } from '../context';
 import { createPool, type Database } from '../database/connection';
+import { isDatabaseUnavailable } from '../database/errors';
 import { runQuery } from '../database/statement';
+import type { Logger } from '../logger';
 
 export interface Job<Payload = void> {
   name: string;
@@ -13,6 +15,9 @@ export interface Job<Payload = void> {
 
 const CONCURRENCY = 4;
 const POLL_INTERVAL_MS = 1000;
+/** A job locked for longer counts as abandoned and runs again, so every job must be repeatable. */
+const LEASE_SECONDS = 60;
+const LEASE_SWEEP_INTERVAL_MS = 5000;
 
 /** Queues `job` in the caller's transaction, replacing a pending one with the same payload. */
 export async function enqueueJob<Payload>(
@@ -37,6 +42,27 @@ function createTask(context: ServerContext, job: Job<never>): Task {
     // The worker stores the thrown message, and the original one can hold bound values.
     if (!isSuccessful) throw new Error(`Job ${job.name} failed; see the server log`);
   };
+}
+
+/** The worker by itself unlocks the jobs of a killed process only after 4 hours. */
+async function unlockAbandonedJobs(db: Database): Promise<void> {
+  await runQuery(
+    db,
+    sql`select from graphile_worker.force_unlock_workers(array(
+      select locked_by from graphile_worker.jobs
+      where locked_at < now() - make_interval(secs => ${LEASE_SECONDS})))`,
+  );
+}
+
+/**
+ * The worker does not await the query that saves a job's result, so a database outage at that moment
+ * is an unhandled rejection, which would end the process. The job runs again after its lease.
+ */
+export function handleWorkerRejections(logger: Logger): void {
+  process.on('unhandledRejection', (error) => {
+    if (!isDatabaseUnavailable(error)) throw error;
+    logger.warn({ event: 'job.result_lost', error }, 'Job result was not saved');
+  });
 }
 
 /** Starts the worker and returns a function that stops it. */
@@ -64,7 +90,13 @@ export async function startJobWorker(
   runner.promise.catch((error: unknown) =>
     logger.error({ event: 'worker.stopped', error }, 'Job worker stopped'),
   );
+  const sweepTimer = setInterval(() => {
+    unlockAbandonedJobs(db).catch((error: unknown) =>
+      logger.warn({ event: 'job.unlock_failed', error }, 'Abandoned jobs were not unlocked'),
+    );
+  }, LEASE_SWEEP_INTERVAL_MS);
   return async () => {
+    clearInterval(sweepTimer);
     await runner.stop();
     await pgPool.end();
   };
