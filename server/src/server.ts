@@ -1,4 +1,5 @@
 import { createServer } from 'node:http';
+import { setTimeout as delay } from 'node:timers/promises';
 import { createApp } from './app';
 import type { Config } from './config/env';
 import { WEB_APP_DIRECTORY } from './config/paths';
@@ -21,6 +22,8 @@ export interface RunningServer {
 
 /** Longer than the 60 s idle timeout of common proxies, so that the proxy closes first. */
 const KEEP_ALIVE_TIMEOUT_MS = 65_000;
+/** Closing a connection waits for its peer, and a frozen database or SMTP server never answers. */
+const CLOSE_TIMEOUT_MS = 8000;
 
 /** Migrates the database, then starts HTTP, sockets and jobs. */
 export async function startServer(config: Config, logger: Logger): Promise<RunningServer> {
@@ -45,12 +48,16 @@ export async function startServer(config: Config, logger: Logger): Promise<Runni
   const port = await startListening(httpServer, config.HOST, config.PORT);
   logger.info({ event: 'server.started', host: config.HOST, port }, 'Turnwell is listening');
 
+  const closeDatabaseClients = async (): Promise<void> => {
+    await stopJobWorker();
+    await bus.stop();
+    await db.$client.end();
+  };
   const stop = async (): Promise<void> => {
     const drain = drainConnections(httpServer);
     gateway.close();
-    await Promise.all([drain, stopJobWorker()]);
-    await bus.stop();
-    await db.$client.end();
+    await drain;
+    await Promise.race([closeDatabaseClients(), delay(CLOSE_TIMEOUT_MS, null, { ref: false })]);
   };
   return { context, port, stop };
 }
