@@ -13,6 +13,8 @@ export async function connectClient(connectionString: string): Promise<pg.Client
   try {
     const { connectionTimeoutMillis } = CONNECTION_TIMEOUTS;
     const client = new pg.Client({ connectionString, connectionTimeoutMillis });
+    // A lost connection also rejects the running query, which reports it.
+    client.on('error', () => undefined);
     await client.connect();
     return client;
   } catch (error) {
@@ -45,6 +47,11 @@ export async function migrateDatabase(
     await migrate(drizzle(client), { migrationsFolder });
     await assertSchemaIsKnown(client, migrationsFolder);
     await runMigrations({ connectionString, logger: new Logger(() => () => undefined) });
+  } catch (error) {
+    if (error instanceof StartupError) throw error;
+    throw new StartupError(
+      `Cannot migrate the database at DATABASE_URL (${String(getRootCause(error))})`,
+    );
   } finally {
     await client.end();
   }
