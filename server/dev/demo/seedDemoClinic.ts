@@ -14,6 +14,7 @@ import { findCredentials } from '../../src/modules/auth/account.service';
 import { hashPassword } from '../../src/modules/auth/passwordHash';
 import { createClinic } from '../../src/modules/clinics/clinic.service';
 import { createDoctor } from '../../src/modules/doctors/doctor.service';
+import { estimateTrainingJob } from '../../src/modules/estimates/training.job';
 import { insertPatients } from '../../src/modules/patients/patient.store';
 import { runScheduleTransaction } from '../../src/modules/queue/queue.transaction';
 import { dayCloseJob } from '../../src/modules/schedules/dayClose.job';
@@ -133,6 +134,7 @@ export async function seedDemoClinic(context: ServerContext): Promise<void> {
     DEMO_DOCTORS.map((doctor) => seedDoctor(scope, patientIds, doctor)),
   );
   await dayCloseJob.run(context);
+  await estimateTrainingJob.run(context);
 
   // Members join last, so that the history sends them no notifications.
   for (const role of ['receptionist', 'doctor'] as const) {

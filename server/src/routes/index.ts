@@ -5,6 +5,7 @@ import { boardRoutes } from '../modules/board/board.routes';
 import { clinicRoutes } from '../modules/clinics/clinic.routes';
 import { directoryRoutes } from '../modules/directory/directory.routes';
 import { doctorRoutes } from '../modules/doctors/doctor.routes';
+import { estimateRoutes } from '../modules/estimates/estimate.routes';
 import { notificationRoutes } from '../modules/notifications/notification.routes';
 import { patientRoutes } from '../modules/patients/patient.routes';
 import { queueRoutes } from '../modules/queue/queue.routes';
@@ -20,6 +21,7 @@ export const routes: Route[] = [
   ...queueRoutes,
   ...boardRoutes,
   ...ticketRoutes,
+  ...estimateRoutes,
   ...appointmentRoutes,
   ...directoryRoutes,
   ...scheduleRoutes,

@@ -1,0 +1,11 @@
+export { estimateCallTime, type QueueSnapshot } from './estimate';
+export type { Call } from './intervals';
+export {
+  DEFAULT_MODEL,
+  HISTORY_SCHEDULE_COUNT,
+  mapQuantiles,
+  trainModel,
+  type DoctorModel,
+  type Quantiles,
+  type ScheduleHistory,
+} from './model';
