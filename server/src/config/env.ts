@@ -63,7 +63,7 @@ function parseEnvironment<Settings>(
   const result = schema.safeParse(Object.fromEntries(nonEmptyEntries));
   if (result.success) return result.data;
   const problems = result.error.issues.map(({ path, message }) => `${String(path[0])} ${message}`);
-  throw new StartupError(`Invalid settings: ${problems.join('; ')}`);
+  throw new StartupError(`Invalid settings: ${[...new Set(problems)].join('; ')}`);
 }
 
 /** The process environment, completed from `.env` in the working directory. */
