@@ -1,11 +1,12 @@
 import { DomainError, MINUTE_MS } from '@turnwell/domain';
 import compression from 'compression';
 import cors from 'cors';
-import express, { Router, type RequestHandler } from 'express';
+import { Router, type RequestHandler } from 'express';
 import { ipKeyGenerator, rateLimit } from 'express-rate-limit';
 import { createSessionLoader } from '../modules/auth/session.middleware';
 import type { ServerContext } from '../shared/context';
 import type { ApiRequest } from '../shared/http/route';
+import { readJsonBody } from '../shared/middlewares/jsonBody';
 import { routes } from './index';
 
 const EXPOSED_HEADERS = ['X-Clinic-Id', 'X-Clinic-Role', 'X-Request-Id', 'Retry-After', 'Date'];
@@ -27,14 +28,15 @@ export function createApiRouter(context: ServerContext): Router {
   if (ALLOWED_ORIGINS.length > 0)
     router.use(cors({ origin: ALLOWED_ORIGINS, exposedHeaders: EXPOSED_HEADERS }));
   router.use(
+    readJsonBody,
     createSessionLoader(context.db),
     createRateLimiter(RATE_LIMIT_PER_MINUTE),
     compression(),
   );
 
-  const parseJsonBody = express.json({ limit: '256kb' });
   for (const { method, path, status = 200, controller } of routes) {
-    router[method](path, parseJsonBody, async (request: ApiRequest, response) => {
+    router[method](path, async (request: ApiRequest, response) => {
+      if (response.locals.bodyError) throw response.locals.bodyError;
       const data = await controller(
         { ...context, session: response.locals.session },
         request,
