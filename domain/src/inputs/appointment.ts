@@ -42,7 +42,7 @@ export const bookingRowSchema = z
     path: ['name'],
     error: 'Name required',
     // Runs even when another field is invalid, so that one save reports every error.
-    when: ({ value }) => typeof value === 'object' && value !== null,
+    when: ({ value }) => typeof value === 'object' && value !== null && !Array.isArray(value),
   });
 export type BookingRow = z.infer<typeof bookingRowSchema>;
 
