@@ -45,15 +45,26 @@ export async function renewSession(db: Database, sessionId: string): Promise<voi
     .where(eq(sessions.id, sessionId));
 }
 
-export async function filterValidSessionIds(
+export interface SessionState extends Pick<Session, 'id' | 'userId'> {
+  /** Changes whenever one of the user's active memberships does. */
+  membershipKey: string | null;
+}
+
+/** The valid sessions among `sessionTokens`, read without counting as a use. */
+export async function listSessionStates(
   db: Database,
-  sessionIds: string[],
-): Promise<Set<string>> {
-  const rows = await runQuery<{ id: string }>(
+  sessionTokens: (string | null)[],
+): Promise<SessionState[]> {
+  const tokenHashes = sessionTokens.flatMap((token) => (token ? hashSecret(token) : []));
+  if (tokenHashes.length === 0) return [];
+  return runQuery(
     db,
-    sql`select id from sessions where id = any(${sql.param(sessionIds)}) and not ${IS_SESSION_EXPIRED}`,
+    sql`select id, user_id as "userId",
+        (select string_agg(concat(m.clinic_id, m.role, m.doctor_id), ',' order by m.clinic_id)
+          from staff_members m
+          where m.user_id = sessions.user_id and m.status = 'active') as "membershipKey"
+      from sessions where token_hash = any(${sql.param(tokenHashes)}) and not ${IS_SESSION_EXPIRED}`,
   );
-  return new Set(rows.map(({ id }) => id));
 }
 
 /** Returns a new token, unless the password changed after `passwordHash` was verified. */

@@ -7,6 +7,7 @@ import {
 } from '@turnwell/domain';
 import { eq } from 'drizzle-orm';
 import { schedules } from '../../models/schedule.model';
+import type { Member } from '../../shared/context';
 import type { Database } from '../../shared/database/connection';
 import { parseId, requireMember, requireSession } from '../../shared/http/route';
 import { findSession } from '../auth/session.service';
@@ -17,6 +18,11 @@ import { getDoctorChannel, getTicketChannel, type RoomGrant } from './socket.typ
 /** Events go to the canonical room name, so any other spelling of an id is not found. */
 function requireCanonicalId(text: string | undefined): string {
   return requireFound(parseId(text) === text ? text : null, 'Room');
+}
+
+function grantStaffRoom(member: Member, room: string): RoomGrant {
+  const doctorId = getDoctorRestriction(member);
+  return { clinicId: member.clinicId, channel: doctorId ? getDoctorChannel(doctorId, room) : room };
 }
 
 /** Authorizes a room like the matching HTTP read, and throws that read's error. */
@@ -41,16 +47,14 @@ export async function authorizeRoom(
       .from(schedules)
       .where(eq(schedules.id, id));
     const session = requireSession(await findSession(db, sessionToken, schedule?.clinicId ?? null));
-    const { clinicId, doctorId } = requireFound(schedule, 'Schedule');
-    assertDoctorAccess(requireMember(session), doctorId);
-    return { clinicId, channel: room };
+    const { doctorId } = requireFound(schedule, 'Schedule');
+    const member = requireMember(session);
+    assertDoctorAccess(member, doctorId);
+    return grantStaffRoom(member, room);
   }
 
   const session = await findSession(db, sessionToken, id);
-  if (kind === 'clinic') {
-    const doctorId = getDoctorRestriction(requireMember(session));
-    return { clinicId: id, channel: doctorId ? getDoctorChannel(doctorId) : room };
-  }
+  if (kind === 'clinic') return grantStaffRoom(requireMember(session), room);
   if (kind === 'board')
     await getBoard({ db, session }, id, requireCanonicalId(otherParts[0]), displayKey);
   else if (kind === 'lobby') await getLobby({ db, session }, id, displayKey);

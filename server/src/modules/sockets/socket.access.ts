@@ -1,7 +1,7 @@
 import { DomainError, type RoomRequest } from '@turnwell/domain';
 import pLimit from 'p-limit';
 import type { Database } from '../../shared/database/connection';
-import { filterValidSessionIds, findSession } from '../auth/session.service';
+import { listSessionStates } from '../auth/session.service';
 import { authorizeRoom } from './room.authorization';
 import {
   getSessionChannel,
@@ -36,8 +36,8 @@ export class SocketAccess {
   async authenticateSocket(socket: ClientSocket): Promise<void> {
     await this.applyLatest(
       socket,
-      () => findSession(this.db, socket.data.sessionToken, null),
-      (session) => {
+      () => listSessionStates(this.db, [socket.data.sessionToken]),
+      ([session = null]) => {
         if (socket.data.session && !session) socket.emit('session:ended');
         socket.data.session = session;
       },
@@ -67,13 +67,18 @@ export class SocketAccess {
     );
   }
 
-  async reviewExpiredSessions(): Promise<void> {
-    const sessionIds = this.listSockets().flatMap(({ data }) => data.session?.id ?? []);
-    if (sessionIds.length === 0) return;
-    const validIds = await filterValidSessionIds(this.db, sessionIds);
-    const expiredIds = new Set(sessionIds.filter((id) => !validIds.has(id)));
-    if (expiredIds.size > 0)
-      await this.reviewSockets(({ data }) => expiredIds.has(data.session?.id ?? ''));
+  /** Sockets whose session expired, or whose access changed in a process that died before publishing. */
+  async findOutdatedSockets(): Promise<Set<ClientSocket>> {
+    const sockets = this.listSockets().filter(({ data }) => data.session);
+    const sessionTokens = sockets.map(({ data }) => data.sessionToken);
+    const sessions = await listSessionStates(this.db, sessionTokens);
+    const keysBySessionId = new Map(sessions.map(({ id, membershipKey }) => [id, membershipKey]));
+    return new Set(
+      sockets.filter(
+        ({ data: { session } }) =>
+          session && session.membershipKey !== keysBySessionId.get(session.id),
+      ),
+    );
   }
 
   private listSockets(): ClientSocket[] {
@@ -108,6 +113,8 @@ export class SocketAccess {
         Object.assign(subscription, await grants.get(key));
       } catch (error) {
         if (!(error instanceof DomainError)) throw error;
+        // The client may have left the room, or joined it with a new key, during the check.
+        if (subscriptions.get(room) !== subscription) continue;
         subscriptions.delete(room);
         socket.emit('room:revoked', { room, code: error.code });
       }

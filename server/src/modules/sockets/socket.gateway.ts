@@ -41,10 +41,6 @@ export function createSocketGateway(
 
   const logFailure = (error: unknown): void =>
     logger.warn({ event: 'socket.delivery_failed', error }, 'Socket delivery failed');
-  const sweepTimer = setInterval(
-    () => void access.reviewExpiredSessions().catch(logFailure),
-    SESSION_SWEEP_INTERVAL_MS,
-  );
 
   // Deliveries wait for earlier reviews, so a socket gets nothing that follows its loss of access.
   let pendingReview = Promise.resolve();
@@ -54,6 +50,15 @@ export function createSocketGateway(
   const enqueueDelivery = (deliver: () => Promise<void>): void =>
     void pendingReview.then(deliver).catch(logFailure);
 
+  async function reviewOutdatedSockets(): Promise<void> {
+    const sockets = await access.findOutdatedSockets();
+    if (sockets.size > 0) enqueueReview((socket) => sockets.has(socket));
+  }
+  const sweepTimer = setInterval(
+    () => void reviewOutdatedSockets().catch(logFailure),
+    SESSION_SWEEP_INTERVAL_MS,
+  );
+
   async function deliverScheduleUpdate({
     clinicId,
     doctorId,
@@ -61,10 +66,9 @@ export function createSocketGateway(
     version,
   }: BusEvent & { type: 'schedule' }): Promise<void> {
     const update = { scheduleId, version };
-    io.to([getScheduleRoom(scheduleId), getClinicRoom(clinicId), getDoctorChannel(doctorId)]).emit(
-      'schedule:update',
-      update,
-    );
+    const rooms = [getScheduleRoom(scheduleId), getClinicRoom(clinicId)];
+    const doctorChannels = rooms.map((room) => getDoctorChannel(doctorId, room));
+    io.to([...rooms, ...doctorChannels]).emit('schedule:update', update);
     io.to(getTicketChannel(clinicId)).emit('ticket:update', update);
     await broadcastBoard(clinicId, doctorId);
   }

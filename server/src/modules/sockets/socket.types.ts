@@ -1,6 +1,6 @@
 import type { RoomRequest, ServerEvents } from '@turnwell/domain';
 import type { Server, Socket } from 'socket.io';
-import type { Session } from '../../shared/context';
+import type { SessionState } from '../auth/session.service';
 
 export interface RoomGrant {
   clinicId: string;
@@ -10,7 +10,7 @@ export interface RoomGrant {
 
 export interface SocketData {
   sessionToken: string | null;
-  session: Pick<Session, 'id' | 'userId'> | null;
+  session: SessionState | null;
   /** By requested room name. */
   subscriptions: Map<string, RoomRequest & RoomGrant>;
 }
@@ -24,7 +24,8 @@ export type ClientSocket = Socket<IncomingEvents, ServerEvents, never, SocketDat
 // Channels that the server assigns; no client can name one.
 export const getUserChannel = (userId: string): string => `user:${userId}`;
 export const getSessionChannel = (sessionId: string): string => `session:${sessionId}`;
-/** The clinic room as a member with the doctor role receives it. */
-export const getDoctorChannel = (doctorId: string): string => `doctor:${doctorId}`;
+/** The part of a clinic or schedule room that a member with the doctor role receives. */
+export const getDoctorChannel = (doctorId: string, room: string): string =>
+  `doctor:${doctorId}:${room}`;
 /** Shared by a clinic's tickets, so that a subscription follows a transfer. */
 export const getTicketChannel = (clinicId: string): string => `tickets:${clinicId}`;
