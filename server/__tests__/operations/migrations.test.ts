@@ -63,6 +63,7 @@ async function expectFixtureQueue(server) {
   expect(await account.api.get('/notifications')).toMatchObject({ unreadCount: 1 });
   expect(await account.api.get(`/public/tickets/${appointments[1].ticketCode}`)).toMatchObject({
     token: 3,
+    estimate: { expectedAt: expect.any(String) },
   });
 
   expect(
