@@ -93,6 +93,7 @@ for (const routeCase of routeCases.filter(({ body }) => body)) {
     for (const overrides of [
       { rawBody: json.slice(0, -1) },
       { rawBody: 'null' },
+      { rawBody: Buffer.from('{"name": "José"}', 'latin1') },
       { headers: { 'Content-Type': 'application/x-www-form-urlencoded' } },
       { headers: { 'Content-Type': 'application/json; charset=unknown' } },
       { headers: { 'Content-Encoding': 'gzip' } },

@@ -4,7 +4,7 @@ import fc from 'fast-check';
 
 const SEED = Number(process.env.FUZZ_SEED ?? 1);
 /** Generated values per field and property, in addition to the fixed ones. */
-const RUN_COUNT = Number(process.env.FUZZ_RUNS ?? 3);
+const RUN_COUNT = Number(process.env.FUZZ_RUNS ?? 5);
 
 const toJson = (value) => JSON.stringify(value);
 /** Converting this object to a string or number throws a TypeError. */
