@@ -105,6 +105,7 @@ function listQueueRows({ scheduleId: id, servingId, nextId, patientId, actionId,
   return [
     ['GET /schedules/:id', 'scheduleStaff', { id }],
     ['GET /schedules/:id/summary', 'scheduleStaff', { id }],
+    ['GET /schedules/:id/estimate', 'scheduleStaff', { id }],
     ['POST /schedules/:id/undo', 'actor', undo],
     createActionRow('appointments', { rows }, { headers: { 'Idempotency-Key': '1' }, status: 201 }),
     createActionRow('call-next', { expectedNowServingId: servingId }, conflict),

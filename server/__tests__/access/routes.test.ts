@@ -1,6 +1,6 @@
 import { ERROR_STATUSES } from '@turnwell/domain';
 import { afterEach, expect, test } from 'vitest';
-import { startTestServer } from '#support';
+import { startTestServer, TODAY } from '#support';
 import { routes } from '../../src/routes';
 import { createAccessFixture } from './accessFixture';
 import { collectOutcomes, getExpectedOutcomes, PRIVATE_CLINIC_REFUSALS } from './audiences';
@@ -52,6 +52,14 @@ function listForeignIdCases(routeCase, foreignIds) {
     fieldNames: group.map(({ name }) => name).join(', '),
     conflictCode: group.every(({ keys }) => keys[0] === 'body') && routeCase.unknownBodyIdCode,
   }));
+}
+
+async function expectDisjointLists(path, ...members) {
+  const [firstIds, secondIds] = await Promise.all(
+    members.map(async (member) => (await member.get(path)).items.map(({ id }) => id)),
+  );
+  expect(Math.min(firstIds.length, secondIds.length)).toBeGreaterThan(0);
+  expect(firstIds.filter((id) => secondIds.includes(id))).toEqual([]);
 }
 
 test('the route table has one row for every route', () => {
@@ -111,10 +119,10 @@ test.each(['/schedules', '/appointments', '/patients'])(
   },
 );
 
-async function expectDisjointLists(path, ...members) {
-  const [firstIds, secondIds] = await Promise.all(
-    members.map(async (member) => (await member.get(path)).items.map(({ id }) => id)),
-  );
-  expect(Math.min(firstIds.length, secondIds.length)).toBeGreaterThan(0);
-  expect(firstIds.filter((id) => secondIds.includes(id))).toEqual([]);
-}
+test("a doctor's unfiltered report covers only that doctor", async () => {
+  const report = await callers.doctor.get(`/reports/summary?fromDate=${TODAY}&toDate=${TODAY}`);
+  expect(report).toMatchObject({
+    totals: { scheduleCount: 1 },
+    doctors: [{ doctorId: ids.doctorId }],
+  });
+});

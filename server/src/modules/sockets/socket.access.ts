@@ -67,7 +67,7 @@ export class SocketAccess {
     );
   }
 
-  /** Sockets whose session expired, or whose access changed in a process that died before publishing. */
+  /** Sockets whose session expired, or whose memberships changed without an event. */
   async findOutdatedSockets(): Promise<Set<ClientSocket>> {
     const sockets = this.listSockets().filter(({ data }) => data.session);
     const sessionTokens = sockets.map(({ data }) => data.sessionToken);
