@@ -1,0 +1,94 @@
+import type { ReactNode } from 'react';
+import { FormProvider, useFormState, type FieldValues } from 'react-hook-form';
+import { Screen, type ScreenProps } from '@/components/layout';
+import { Button, Sheet, useConfirmation, type SheetProps } from '@/components/ui';
+import { FormError } from './fields';
+import { DISCARD_QUESTION, useDiscardGuard } from './useDiscardGuard';
+import type { ServerForm } from './useServerForm';
+
+interface FormProps<Values extends FieldValues, Input> {
+  form: ServerForm<Values, Input>;
+  submitLabel?: string;
+  isDestructive?: boolean;
+}
+
+/** The failure that belongs to no field, above the submit button. */
+export function FormFooter<Values extends FieldValues, Input>({
+  form,
+  submitLabel = 'Save',
+  isDestructive,
+}: FormProps<Values, Input>): ReactNode {
+  const { isSubmitting } = useFormState();
+  return (
+    <>
+      <FormError />
+      <Button
+        label={submitLabel}
+        variant={isDestructive ? 'danger' : 'main'}
+        isWrite
+        isLoading={isSubmitting}
+        onPress={form.submit}
+      />
+    </>
+  );
+}
+
+/** The guard is off during and after a save, so that `save` can navigate away. */
+function DiscardGuard(): ReactNode {
+  const { isDirty, isSubmitting, isSubmitSuccessful } = useFormState();
+  return useDiscardGuard(isDirty && !isSubmitting && !isSubmitSuccessful);
+}
+
+/** A Screen around a form, with its submit button and a question before unsaved text is lost. */
+export function FormScreen<Values extends FieldValues, Input>({
+  children,
+  footer,
+  ...props
+}: FormProps<Values, Input> & ScreenProps): ReactNode {
+  return (
+    <FormProvider {...props.form}>
+      <Screen
+        {...props}
+        footer={
+          <>
+            <FormFooter {...props} />
+            {footer}
+          </>
+        }
+      >
+        {children}
+      </Screen>
+      <DiscardGuard />
+    </FormProvider>
+  );
+}
+
+/** The Sheet counterpart of FormScreen. */
+export function FormSheet<Values extends FieldValues, Input>({
+  children,
+  footer,
+  onClose,
+  ...props
+}: FormProps<Values, Input> & SheetProps): ReactNode {
+  const { isDirty } = useFormState({ control: props.form.control });
+  const { requestConfirmation, confirmationSheet } = useConfirmation();
+  const requestClose = (): void =>
+    isDirty ? requestConfirmation({ ...DISCARD_QUESTION, onConfirm: onClose }) : onClose();
+  return (
+    <FormProvider {...props.form}>
+      <Sheet
+        {...props}
+        onClose={requestClose}
+        footer={
+          <>
+            <FormFooter {...props} />
+            {footer}
+          </>
+        }
+      >
+        {children}
+        {confirmationSheet}
+      </Sheet>
+    </FormProvider>
+  );
+}

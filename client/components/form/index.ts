@@ -1,0 +1,4 @@
+export * from './containers';
+export * from './fields';
+export * from './useDiscardGuard';
+export * from './useServerForm';

@@ -1,0 +1,5 @@
+export * from './ConnectionBanner';
+export * from './navigation';
+export * from './PagedList';
+export * from './QueryView';
+export * from './Screen';

@@ -1,0 +1,28 @@
+import { StyleSheet, useColorScheme, useWindowDimensions } from 'react-native';
+import { themeColors, type Colors } from '@/constants/colors';
+import { sizes } from '@/constants/tokens';
+
+function useThemeName(): keyof typeof themeColors {
+  return useColorScheme() === 'dark' ? 'dark' : 'light';
+}
+
+export function useColors(): Colors {
+  return themeColors[useThemeName()];
+}
+
+/** Builds a style sheet per theme, and returns a hook that selects the current one. */
+export function createThemedStyles<Styles extends StyleSheet.NamedStyles<Styles>>(
+  buildStyles: (colors: Colors) => Styles & StyleSheet.NamedStyles<Record<string, unknown>>,
+): () => Styles {
+  const sheets = {
+    light: StyleSheet.create<Styles>(buildStyles(themeColors.light)),
+    dark: StyleSheet.create<Styles>(buildStyles(themeColors.dark)),
+  };
+  return function useStyles() {
+    return sheets[useThemeName()];
+  };
+}
+
+export function useIsWide(): boolean {
+  return useWindowDimensions().width >= sizes.wideBreakpoint;
+}

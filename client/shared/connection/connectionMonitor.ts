@@ -1,0 +1,71 @@
+import { focusManager } from '@tanstack/react-query';
+import { addNetworkStateListener, getNetworkStateAsync, type NetworkState } from 'expo-network';
+import { AppState } from 'react-native';
+import { httpClient } from '../api/client';
+import { getErrorCode } from '../api/errors';
+import { PATHS } from '../api/paths';
+import { queryClient, refreshQueries } from '../api/queryClient';
+import type { RealtimeService } from '../realtime/realtimeService';
+import { useConnectionStore } from './connectionStore';
+
+const RECOVERY_INTERVAL_MS = 2000;
+const PROBE_TIMEOUT_MS = 5000;
+
+async function probeServer(): Promise<boolean> {
+  const isServerReachable = await httpClient
+    .get(PATHS.health, { timeout: PROBE_TIMEOUT_MS, validateStatus: (status) => status < 500 })
+    .then(
+      () => true,
+      () => false,
+    );
+  useConnectionStore.setState({
+    isServerReachable,
+    ...(!isServerReachable && { isDataStale: true }),
+  });
+  return isServerReachable;
+}
+
+async function refetchStaleData(): Promise<void> {
+  if (!(await probeServer())) return;
+  await refreshQueries();
+  const hasTimeout = queryClient
+    .getQueryCache()
+    .findAll({ type: 'active' })
+    .some(({ state }) => getErrorCode(state.error) === 'timeout');
+  useConnectionStore.setState(({ isServerReachable, isDeviceOnline }) => ({
+    isDataStale: hasTimeout || !isServerReachable || !isDeviceOnline,
+  }));
+}
+
+/** Tracks the network and the server, and refetches when both are back. Returns a function that stops it. */
+export function startConnectionMonitor(realtime: RealtimeService): () => void {
+  let activeRecovery: Promise<void> | null = null;
+  const recoverIfStale = (): void => {
+    const { isDeviceOnline, isDataStale } = useConnectionStore.getState();
+    if (isDeviceOnline && isDataStale)
+      activeRecovery ??= refetchStaleData().finally(() => (activeRecovery = null));
+  };
+  // `isInternetReachable` is ignored: a clinic's server may be on a LAN without internet.
+  const handleNetworkState = ({ isConnected = true }: NetworkState): void => {
+    useConnectionStore.setState({
+      isDeviceOnline: isConnected,
+      ...(!isConnected && { isDataStale: true }),
+    });
+    recoverIfStale();
+  };
+  const handleSocketState = (isConnected: boolean): void =>
+    isConnected ? recoverIfStale() : void probeServer();
+
+  void getNetworkStateAsync().then(handleNetworkState);
+  const subscriptions = [
+    addNetworkStateListener(handleNetworkState),
+    AppState.addEventListener('change', (status) => focusManager.setFocused(status === 'active')),
+  ];
+  const timer = setInterval(recoverIfStale, RECOVERY_INTERVAL_MS);
+  realtime.events.on('connection:changed', handleSocketState);
+  return () => {
+    for (const subscription of subscriptions) subscription.remove();
+    clearInterval(timer);
+    realtime.events.off('connection:changed', handleSocketState);
+  };
+}
