@@ -1,0 +1,133 @@
+import { isAppointmentOpen, MINUTE_MS, type Appointment } from '@turnwell/domain';
+import { router } from 'expo-router';
+import { memo, type ReactNode } from 'react';
+import { View } from 'react-native';
+import {
+  Badge,
+  Button,
+  Column,
+  createThemedStyles,
+  Row,
+  Text,
+  Touchable,
+  useColors,
+} from '@/components/ui';
+import { radius, sizes, spacing } from '@/constants/tokens';
+import { useNow } from '@/shared/hooks/useNow';
+import { useWrite } from '@/shared/hooks/useWrite';
+import { getAppointmentBadge, PRIORITY_BADGES } from '../appointmentLabels';
+import { changeAppointmentStatus } from '../services/appointment.service';
+
+interface AppointmentRowProps {
+  appointment: Appointment;
+  isScheduleOpen: boolean;
+  /** Says which schedule the row is from. */
+  caption?: string;
+  action?: ReactNode;
+}
+
+const LONG_WAIT_MINUTES = 60;
+
+function WaitTime({ arrivedAt }: { arrivedAt: string }): ReactNode {
+  const minutes = Math.max(0, Math.floor((useNow() - Date.parse(arrivedAt)) / MINUTE_MS));
+  if (minutes > LONG_WAIT_MINUTES)
+    return <Badge label={`Long wait ${minutes} min`} tone="danger" icon="clock" />;
+  return (
+    <Text variant="caption" isSecondary>
+      {minutes} min
+    </Text>
+  );
+}
+
+function ArrivedButton({ appointment }: { appointment: Appointment }): ReactNode {
+  const arrival = useWrite(() => changeAppointmentStatus(appointment, 'arrived'));
+  return (
+    <Button
+      label="Arrived"
+      accessibilityLabel={`Arrived: ${appointment.patient.name}`}
+      icon="check"
+      isCompact
+      isWrite
+      isLoading={arrival.isPending}
+      onPress={arrival.mutate}
+    />
+  );
+}
+
+export const AppointmentRow = memo(function AppointmentRow({
+  appointment,
+  isScheduleOpen,
+  caption,
+  action,
+}: AppointmentRowProps): ReactNode {
+  const styles = useStyles();
+  const colors = useColors();
+  const { id, token, patient, status, priority, arrivedAt } = appointment;
+  const isServed = status === 'in_consultation';
+  return (
+    <View role="group" aria-label={`Token ${token}`} style={styles.row}>
+      <Touchable style={styles.link} onPress={() => router.push(`/appointments/${id}`)}>
+        <View style={[styles.tokenDisc, isServed && styles.servedDisc]}>
+          <Text
+            variant="strong"
+            color={isServed ? colors.onAccent : undefined}
+            isSecondary={!isAppointmentOpen(status)}
+          >
+            {token}
+          </Text>
+        </View>
+        <Column gap="none" isFlexible>
+          <Text variant="strong" numberOfLines={1} isSecondary={!isAppointmentOpen(status)}>
+            {patient.name}
+          </Text>
+          {caption && (
+            <Text variant="small" isSecondary numberOfLines={2}>
+              {caption}
+            </Text>
+          )}
+          <Row gap="xs" isWrapping>
+            <Badge {...getAppointmentBadge(appointment)} />
+            {priority !== 'normal' && <Badge {...PRIORITY_BADGES[priority]} />}
+            {status === 'arrived' && arrivedAt && <WaitTime arrivedAt={arrivedAt} />}
+          </Row>
+        </Column>
+      </Touchable>
+      {/* The key stops a recycled row from inheriting another patient's pending request. */}
+      {status === 'booked' && isScheduleOpen && (
+        <ArrivedButton key={id} appointment={appointment} />
+      )}
+      {action}
+    </View>
+  );
+});
+
+const useStyles = createThemedStyles((colors) => ({
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    marginBottom: spacing.xs,
+    paddingRight: spacing.xs,
+    borderRadius: radius.card,
+    borderWidth: 1,
+    borderColor: colors.border,
+    backgroundColor: colors.card,
+  },
+  link: {
+    flex: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.sm,
+    paddingHorizontal: spacing.sm,
+    paddingVertical: spacing.xs,
+  },
+  tokenDisc: {
+    minWidth: sizes.avatar,
+    minHeight: sizes.avatar,
+    alignItems: 'center',
+    justifyContent: 'center',
+    paddingHorizontal: spacing.xs,
+    borderRadius: radius.full,
+    backgroundColor: colors.fill,
+  },
+  servedDisc: { backgroundColor: colors.accent },
+}));

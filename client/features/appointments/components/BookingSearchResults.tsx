@@ -1,0 +1,62 @@
+import { formatDate, isScheduleOpen, type AppointmentMatch } from '@turnwell/domain';
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { PagedList } from '@/components/layout';
+import { spacing } from '@/constants/tokens';
+import { UndoBar } from '@/features/queue/components/UndoBar';
+import { getQueueDataKey } from '@/shared/api/queryClient';
+import { usePagedQuery } from '@/shared/api/usePagedQuery';
+import { useSearchTerm } from '@/shared/hooks/useSearchTerm';
+import { useMembership } from '@/shared/session/membership';
+import { searchAppointments } from '../services/appointment.service';
+import { AppointmentRow } from './AppointmentRow';
+
+function renderMatch(match: AppointmentMatch): ReactElement {
+  const { schedule, patient } = match;
+  const caption = [`${schedule.startTime} ${schedule.doctorName}`, patient.phone]
+    .filter(Boolean)
+    .join('\n');
+  return (
+    <AppointmentRow
+      appointment={match}
+      caption={caption}
+      isScheduleOpen={isScheduleOpen(schedule.status)}
+    />
+  );
+}
+
+export function BookingSearchResults({
+  date,
+  searchText,
+}: {
+  date: string;
+  searchText: string;
+}): ReactNode {
+  const { clinicId } = useMembership();
+  const search = useSearchTerm(searchText);
+  const query = usePagedQuery({
+    queryKey: getQueueDataKey(clinicId, 'booking-search', date, search),
+    fetchPage: (cursor) => searchAppointments(clinicId, { date, search, cursor }),
+    keepsPreviousData: true,
+  });
+  return (
+    <>
+      <PagedList
+        query={query}
+        renderItem={renderMatch}
+        emptyState={{
+          icon: 'search',
+          title: `No booking found on ${formatDate(date)}`,
+          message: 'Try part of the name, the token, or the last 4 digits of the phone.',
+        }}
+      />
+      <View style={styles.footer}>
+        <UndoBar appointmentIds={query.data?.map(({ id }) => id)} />
+      </View>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  footer: { paddingHorizontal: spacing.md, paddingBottom: spacing.sm },
+});

@@ -1,0 +1,62 @@
+import { formatDate } from '@turnwell/domain';
+import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+import { QueryView, Screen } from '@/components/layout';
+import { Chips, Column } from '@/components/ui';
+import { spacing } from '@/constants/tokens';
+import { NoSchedules } from '@/features/schedules/components/NoSchedules';
+import { useScheduleDetail, useSchedulesOfDate } from '@/features/schedules/hooks/useSchedules';
+import { useSelectedSchedule } from '@/features/schedules/hooks/useSelectedSchedule';
+import { useClinicToday } from '@/shared/session/membership';
+import { QueueControls } from '../components/QueueControls';
+
+function ScheduleQueue({ scheduleId }: { scheduleId: string }): ReactNode {
+  return (
+    <QueryView query={useScheduleDetail(scheduleId)}>
+      {(detail) => <QueueControls detail={detail} />}
+    </QueryView>
+  );
+}
+
+export function QueueScreen(): ReactNode {
+  const today = useClinicToday();
+  const query = useSchedulesOfDate(today);
+  const [schedule, selectSchedule] = useSelectedSchedule(query.data);
+
+  return (
+    <Screen
+      title="Queue"
+      subtitle={schedule?.doctorName ?? formatDate(today, 'long')}
+      isTab
+      isFixed
+    >
+      <Column gap="none" isFlexible style={styles.content}>
+        <QueryView query={query}>
+          {(schedules) => (
+            <>
+              {schedules.length > 1 && (
+                <Chips
+                  label="Schedule"
+                  isScrollable
+                  value={schedule?.id}
+                  onChange={selectSchedule}
+                  choices={schedules.map(({ id, doctorName, startTime }) => ({
+                    value: id,
+                    label: `${doctorName} · ${startTime}`,
+                  }))}
+                />
+              )}
+              {schedule ? (
+                <ScheduleQueue key={schedule.id} scheduleId={schedule.id} />
+              ) : (
+                <NoSchedules date={today} />
+              )}
+            </>
+          )}
+        </QueryView>
+      </Column>
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({ content: { paddingHorizontal: spacing.md } });
