@@ -13,6 +13,8 @@ export interface Call {
 export const MIN_INTERVAL_MS = 30 * SECOND_MS;
 /** An interval above this multiple of the median is assumed to contain a pause. */
 const PAUSE_RATIO = 4;
+/** A prior of weight 0 loses its influence linearly over this many intervals. */
+const PRIOR_DECAY_COUNT = 5;
 
 export function computeSum(values: number[]): number {
   return values.reduce((sum, value) => sum + value, 0);
@@ -48,6 +50,9 @@ export function updatePace(prior: Pace, intervals: number[]): Pace {
   const candidates = intervals.filter((interval) => interval >= MIN_INTERVAL_MS);
   const maxInterval = PAUSE_RATIO * computeMedian([prior.interval, ...candidates]);
   const inliers = candidates.filter((interval) => interval <= maxInterval);
-  const weight = prior.weight + inliers.length;
-  return { interval: (prior.interval * prior.weight + computeSum(inliers)) / weight, weight };
+  const priorWeight = Math.max(prior.weight, 1 - inliers.length / PRIOR_DECAY_COUNT);
+  return {
+    interval: (prior.interval * priorWeight + computeSum(inliers)) / (priorWeight + inliers.length),
+    weight: prior.weight + inliers.length,
+  };
 }

@@ -44,7 +44,7 @@ const MAX_SAMPLED_CALL_COUNT = 2000;
 
 /** 10 minutes per patient. The range is about ×/÷ 2.2 for one patient and ×/÷ 1.5 for ten. */
 export const DEFAULT_MODEL: DoctorModel = {
-  pace: { interval: 10 * MINUTE_MS, weight: 0.5 },
+  pace: { interval: 10 * MINUTE_MS, weight: 0 },
   coefficients: {
     earliest: [-0.2, -0.6, 0, 0, 0, 0],
     expected: [0, 0, 0, 0, 0, 0],
@@ -130,15 +130,14 @@ export function trainModel(history: ScheduleHistory[]): DoctorModel {
   const pace = { interval, weight: Math.min(weight, MAX_HISTORY_WEIGHT) };
   const stride = Math.ceil(allIntervals.length / MAX_SAMPLED_CALL_COUNT);
   const samples = schedules.flatMap((schedule) => listSamples(pace, schedule, stride));
-  // A range fitted to few schedules per coefficient is too narrow on new ones, so its tails are reduced.
-  const coefficientCount = DEFAULT_MODEL.coefficients.expected.length;
-  const tail =
-    (QUANTILE_LEVELS.earliest * schedules.length) / (schedules.length + coefficientCount);
-  const levels = { ...QUANTILE_LEVELS, earliest: tail, latest: 1 - tail };
   return {
     pace,
-    coefficients: mapQuantiles((key) =>
-      fitQuantile(samples, levels[key], DEFAULT_MODEL.coefficients[key]),
-    ),
+    coefficients: mapQuantiles((key) => {
+      const prior = DEFAULT_MODEL.coefficients[key];
+      const fitted = fitQuantile(samples, QUANTILE_LEVELS[key], prior);
+      // Samples of one schedule are correlated, so shrinkage depends on the number of schedules.
+      const fitWeight = schedules.length / (schedules.length + prior.length);
+      return prior.map((value, index) => value + fitWeight * ((fitted[index] ?? value) - value));
+    }),
   };
 }

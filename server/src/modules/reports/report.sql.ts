@@ -24,9 +24,9 @@ const SCHEDULE_AGGREGATES = sql`select
     count(*) filter (where outcome = 'open')::int as open_count,
     min(started_at) as first_called_at,
     array_agg(arrived_at) as arrival_times,
-    array_agg(date_part('epoch', started_at - arrived_at))
+    array_agg(date_part('epoch', started_at - arrived_at)::int)
       filter (where outcome = 'seen') as wait_seconds,
-    array_agg(date_part('epoch', finished_at - started_at))
+    array_agg(date_part('epoch', finished_at - started_at)::int)
       filter (where outcome = 'seen') as consultation_seconds
   from (
     select ${OUTCOME} as outcome, a.arrived_at, a.started_at, a.finished_at
