@@ -1,0 +1,118 @@
+import { useMutation } from '@tanstack/react-query';
+import type { Appointment, Rejection, Schedule } from '@turnwell/domain';
+import type { BookingRow } from '@turnwell/domain/inputs';
+import { useRef, useState } from 'react';
+import { ApiError, getErrorCode } from '@/shared/api/errors';
+import {
+  createIdempotencyKey,
+  sendBooking,
+  type BookingRequest,
+} from '../services/booking.service';
+
+export interface RejectedRow extends Rejection {
+  row: BookingRow;
+}
+
+/** The result of a booking together with those of its "Add seats" requests. */
+export interface BookingOutcome {
+  created: Appointment[];
+  rejected: RejectedRow[];
+}
+
+export interface Booking {
+  outcome: BookingOutcome | null;
+  error: Error | null;
+  isPending: boolean;
+  /** The server may have saved the request, so only `retryRequest` is safe. */
+  isUnconfirmed: boolean;
+  /** The rows must not be edited. */
+  isLocked: boolean;
+  /** Rejects only with a 422, for the form's fields. Every failure is also in `error`. */
+  bookRows: (schedule: Schedule, rows: BookingRow[]) => Promise<void>;
+  /** Raises the capacity, then books the rows that were rejected as `schedule_full`. */
+  addSeats: (schedule: Schedule, capacity: number) => Promise<void>;
+  retryRequest: () => void;
+  clearOutcome: () => void;
+}
+
+/** Replaces the usual discard question, whose "has not been saved" may be false here. */
+export const UNCONFIRMED_QUESTION = {
+  title: 'Leave without checking?',
+  message:
+    'This booking may have been saved. Retry finds out. If you leave, look at the schedule before booking again.',
+  confirmLabel: 'Leave',
+  cancelLabel: 'Stay',
+  isDestructive: true,
+  isWrite: false,
+};
+
+const UNLOCKING_STATUSES = [409, 422];
+
+/** A 4xx proves that this attempt saved nothing, but only 409 and 422 also cover earlier attempts. */
+function isPossiblySaved(error: Error, wasUnconfirmed: boolean): boolean {
+  const status = error instanceof ApiError ? error.status : null;
+  if (status === null || status >= 500) return true;
+  return wasUnconfirmed && !UNLOCKING_STATUSES.includes(status);
+}
+
+export function isSeatMissing({ code }: Rejection): boolean {
+  return code === 'schedule_full';
+}
+
+/** Books rows under an Idempotency-Key that is kept until the request's result is known. */
+export function useBooking(): Booking {
+  const [outcome, setOutcome] = useState<BookingOutcome | null>(null);
+  const [isUnconfirmed, setIsUnconfirmed] = useState(false);
+  const unsettledRequest = useRef<BookingRequest | null>(null);
+  const settleRequest = (): void => {
+    unsettledRequest.current = null;
+    setIsUnconfirmed(false);
+  };
+
+  const { mutate, mutateAsync, error, isPending } = useMutation({
+    mutationFn: sendBooking,
+    onSuccess: ({ created, rejected }, { rows }) => {
+      settleRequest();
+      const rejectedRows = rejected.flatMap(({ rowIndex, ...rejection }) => {
+        const row = rows[rowIndex];
+        return row ? { ...rejection, row } : [];
+      });
+      setOutcome((previous) => ({
+        created: [...(previous?.created ?? []), ...created],
+        rejected: [
+          ...(previous?.rejected.filter((rejection) => !isSeatMissing(rejection)) ?? []),
+          ...rejectedRows,
+        ],
+      }));
+    },
+    onError: (failure) =>
+      isPossiblySaved(failure, isUnconfirmed) ? setIsUnconfirmed(true) : settleRequest(),
+  });
+
+  const startRequest = async (request: Omit<BookingRequest, 'idempotencyKey'>): Promise<void> => {
+    if (unsettledRequest.current) return;
+    unsettledRequest.current = { ...request, idempotencyKey: createIdempotencyKey() };
+    await mutateAsync(unsettledRequest.current).catch((failure: unknown) => {
+      if (getErrorCode(failure) === 'validation_failed') throw failure;
+    });
+  };
+
+  return {
+    outcome,
+    error,
+    isPending,
+    isUnconfirmed,
+    isLocked: isPending || isUnconfirmed,
+    bookRows: (schedule, rows) => startRequest({ schedule, rows }),
+    addSeats: (schedule, capacity) =>
+      startRequest({
+        schedule,
+        capacity,
+        rows: outcome?.rejected.filter(isSeatMissing).map(({ row }) => row) ?? [],
+      }),
+    retryRequest: () => {
+      if (unsettledRequest.current) mutate(unsettledRequest.current);
+    },
+    clearOutcome: () => setOutcome(null),
+  };
+}
