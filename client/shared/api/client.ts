@@ -19,6 +19,8 @@ export interface RequestOptions extends Pick<
   pathParams?: Record<string, string>;
   query?: object;
   body?: unknown;
+  /** Sends no session token, so the response is accepted even if the session ends meanwhile. */
+  isAnonymous?: boolean;
 }
 
 type Method = 'GET' | 'POST' | 'PUT' | 'PATCH' | 'DELETE';
@@ -72,9 +74,10 @@ function followRoleChange({ headers }: AxiosResponse): void {
 export async function sendRawRequest<Body>(
   method: Method,
   path: ApiPath,
-  { pathParams = {}, query, body, headers, ...config }: RequestOptions = {},
+  { pathParams = {}, query, body, headers, isAnonymous, ...config }: RequestOptions = {},
 ): Promise<AxiosResponse<Body>> {
   const { sessionToken } = useSessionStore.getState();
+  const hasToken = sessionToken !== null && !isAnonymous;
   const isSameSession = (): boolean => sessionToken === useSessionStore.getState().sessionToken;
   const response = await httpClient
     .request<Body>({
@@ -85,7 +88,7 @@ export async function sendRawRequest<Body>(
       ),
       params: query,
       data: body,
-      headers: { ...headers, Authorization: sessionToken ? `Bearer ${sessionToken}` : undefined },
+      headers: { ...headers, Authorization: hasToken ? `Bearer ${sessionToken}` : undefined },
     })
     .catch((axiosError: AxiosError<FailureEnvelope>) => {
       const error = toApiError(axiosError);
@@ -93,7 +96,7 @@ export async function sendRawRequest<Body>(
       throw error;
     });
   // The device is shared: a response for the previous user must not reach the cache.
-  if (sessionToken && !isSameSession()) throw new ApiError('unauthenticated', null);
+  if (hasToken && !isSameSession()) throw new ApiError('unauthenticated', null);
   followRoleChange(response);
   return response;
 }
