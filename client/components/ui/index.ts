@@ -2,6 +2,7 @@ export * from './Avatar';
 export * from './Badge';
 export * from './Button';
 export * from './Card';
+export * from './CardHeader';
 export * from './Checkbox';
 export * from './Chips';
 export * from './DateTimeField';

@@ -39,11 +39,14 @@ async function refetchStaleData(): Promise<void> {
 
 /** Tracks the network and the server, and refetches when both are back. Returns a function that stops it. */
 export function startConnectionMonitor(realtime: RealtimeService): () => void {
-  let activeRecovery: Promise<void> | null = null;
-  const recoverIfStale = (): void => {
+  let activeCheck: Promise<unknown> | null = null;
+  // Probing continues while the socket is down: a server that is shutting down may answer the first probe.
+  const checkConnection = (): void => {
     const { isDeviceOnline, isDataStale } = useConnectionStore.getState();
-    if (isDeviceOnline && isDataStale)
-      activeRecovery ??= refetchStaleData().finally(() => (activeRecovery = null));
+    if (!isDeviceOnline || (!isDataStale && realtime.isConnected())) return;
+    activeCheck ??= (isDataStale ? refetchStaleData() : probeServer()).finally(
+      () => (activeCheck = null),
+    );
   };
   // `isInternetReachable` is ignored: a clinic's server may be on a LAN without internet.
   const handleNetworkState = ({ isConnected = true }: NetworkState): void => {
@@ -51,21 +54,19 @@ export function startConnectionMonitor(realtime: RealtimeService): () => void {
       isDeviceOnline: isConnected,
       ...(!isConnected && { isDataStale: true }),
     });
-    recoverIfStale();
+    if (useConnectionStore.getState().isDataStale) checkConnection();
   };
-  const handleSocketState = (isConnected: boolean): void =>
-    isConnected ? recoverIfStale() : void probeServer();
 
   void getNetworkStateAsync().then(handleNetworkState);
   const subscriptions = [
     addNetworkStateListener(handleNetworkState),
     AppState.addEventListener('change', (status) => focusManager.setFocused(status === 'active')),
   ];
-  const timer = setInterval(recoverIfStale, RECOVERY_INTERVAL_MS);
-  realtime.events.on('connection:changed', handleSocketState);
+  const timer = setInterval(checkConnection, RECOVERY_INTERVAL_MS);
+  realtime.events.on('connection:changed', checkConnection);
   return () => {
     for (const subscription of subscriptions) subscription.remove();
     clearInterval(timer);
-    realtime.events.off('connection:changed', handleSocketState);
+    realtime.events.off('connection:changed', checkConnection);
   };
 }

@@ -24,11 +24,14 @@ export function useAccount(): UseQueryResult<Account> {
   });
 }
 
-/** The chosen clinic's membership, or the only one. Undefined while there is none to show. */
+/**
+ * The chosen clinic's membership or, before a choice, the only one. Undefined once the chosen one
+ * has ended, so that the user never lands in another clinic without noticing.
+ */
 export function useSelectedMembership(): Membership | undefined {
   const memberships = useAccount().data?.memberships ?? [];
   const selectedId = useSessionStore(({ clinicId }) => clinicId);
-  return memberships.length === 1
+  return selectedId === null && memberships.length === 1
     ? memberships[0]
     : memberships.find(({ clinicId }) => clinicId === selectedId);
 }

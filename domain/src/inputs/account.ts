@@ -2,7 +2,7 @@ import { z } from 'zod';
 import { PLATFORMS } from '../types/enums';
 import { countCodePoints, createStringSchema, createTextSchema, flagSchema } from './fields';
 
-const MIN_PASSWORD_LENGTH = 10;
+export const MIN_PASSWORD_LENGTH = 10;
 /** bcrypt ignores input beyond this length. */
 const MAX_PASSWORD_BYTES = 72;
 

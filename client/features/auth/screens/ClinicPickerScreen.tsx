@@ -1,14 +1,17 @@
+import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { goToTab, QueryView, Screen } from '@/components/layout';
-import { Avatar, Button, ListRow, RowGroup } from '@/components/ui';
-import { useAccount } from '@/shared/session/membership';
-import { selectClinic } from '@/shared/session/sessionStore';
+import { Avatar, Badge, Button, ListRow, Notice, RowGroup } from '@/components/ui';
+import { useAccount, useSelectedMembership } from '@/shared/session/membership';
+import { selectClinic, useSessionStore } from '@/shared/session/sessionStore';
 import { ROLE_LABELS } from '../roleLabels';
 import { signOut } from '../services/auth.service';
 
 /** With `isTab` it stands in for a staff screen until a clinic is chosen; without, it is the switcher. */
 export function ClinicPickerScreen({ isTab }: { isTab?: boolean }): ReactNode {
   const account = useAccount();
+  const currentClinicId = useSelectedMembership()?.clinicId;
+  const accessNotice = useSessionStore((state) => state.accessNotice);
   const openClinic = (clinicId: string): void => {
     selectClinic(clinicId);
     if (!isTab) goToTab('/');
@@ -16,9 +19,11 @@ export function ClinicPickerScreen({ isTab }: { isTab?: boolean }): ReactNode {
   return (
     <Screen
       title="Choose a clinic"
+      subtitle={account.data?.user.email}
       isTab={isTab}
       footer={isTab && <Button label="Sign out" variant="ghost" onPress={signOut} />}
     >
+      {accessNotice ? <Notice tone="warning" message={accessNotice} /> : null}
       <QueryView query={account}>
         {({ memberships }) => (
           <RowGroup>
@@ -28,12 +33,16 @@ export function ClinicPickerScreen({ isTab }: { isTab?: boolean }): ReactNode {
                 title={clinicName}
                 subtitle={ROLE_LABELS[role]}
                 leading={<Avatar name={clinicName} />}
+                trailing={clinicId === currentClinicId && <Badge label="Current" tone="success" />}
                 onPress={() => openClinic(clinicId)}
               />
             ))}
           </RowGroup>
         )}
       </QueryView>
+      {account.data?.user.canCreateClinic && (
+        <Button label="Create a clinic" icon="plus" onPress={() => router.push('/create-clinic')} />
+      )}
     </Screen>
   );
 }

@@ -1,38 +1,50 @@
 import { signInSchema } from '@turnwell/domain/inputs';
-import { Redirect } from 'expo-router';
+import { Redirect, router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { FormProvider } from 'react-hook-form';
-import { FormFooter, FormTextField, useServerForm } from '@/components/form';
+import { FormFooter, useServerForm } from '@/components/form';
 import { Screen } from '@/components/layout';
-import { Card, Notice } from '@/components/ui';
+import { Button, Card, Notice, Row } from '@/components/ui';
 import { useIsSignedIn, useSessionStore } from '@/shared/session/sessionStore';
+import { BrandCard } from '../components/BrandCard';
 import { EmailField } from '../components/EmailField';
+import { PasswordField } from '../components/PasswordField';
 import { signIn } from '../services/auth.service';
 
 function SignInForm(): ReactNode {
-  const signOutReason = useSessionStore((state) => state.signOutReason);
+  const accessNotice = useSessionStore((state) => state.accessNotice);
   const form = useServerForm({
     schema: signInSchema,
     defaultValues: { email: '', password: '' },
     save: signIn,
   });
+  const openWithEmail = (pathname: string): void => {
+    const email = form.getValues('email').trim();
+    router.push({ pathname, params: email ? { email } : {} });
+  };
   return (
     <FormProvider {...form}>
-      <Screen title="Sign in" subtitle="Turnwell for clinic staff" isTab>
-        {signOutReason ? <Notice tone="warning" message={signOutReason} /> : null}
+      <Screen title="Sign in" subtitle="For clinic staff. Patients need no account." isTab>
+        {accessNotice ? <Notice tone="warning" message={accessNotice} /> : <BrandCard />}
         <Card>
           <EmailField enterKeyHint="next" onSubmitEditing={() => form.setFocus('password')} />
-          <FormTextField
-            name="password"
-            label="Password"
-            secureTextEntry
-            autoCapitalize="none"
-            autoComplete="current-password"
-            enterKeyHint="done"
-            onSubmitEditing={form.submit}
-          />
+          <PasswordField onSubmitEditing={form.submit} />
           <FormFooter form={form} submitLabel="Sign in" />
         </Card>
+        <Row gap="none" justify="space-around" isWrapping>
+          <Button
+            label="Forgot password"
+            variant="ghost"
+            isCompact
+            onPress={() => openWithEmail('/reset-password')}
+          />
+          <Button
+            label="I have an invitation"
+            variant="ghost"
+            isCompact
+            onPress={() => openWithEmail('/accept-invitation')}
+          />
+        </Row>
       </Screen>
     </FormProvider>
   );

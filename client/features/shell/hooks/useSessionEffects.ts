@@ -1,9 +1,10 @@
-import type { Membership } from '@turnwell/domain';
-import { usePathname } from 'expo-router';
+import { getDoctorRestriction, type Account, type Membership } from '@turnwell/domain';
+import { useSegments } from 'expo-router';
 import { useEffect, useEffectEvent, useRef } from 'react';
 import { Platform } from 'react-native';
 import { goToTab } from '@/components/layout';
 import { showToast } from '@/components/ui';
+import { ROLE_LABELS } from '@/features/auth/roleLabels';
 import { getClinicKey, queryClient, refreshQueries } from '@/shared/api/queryClient';
 import { startConnectionMonitor } from '@/shared/connection/connectionMonitor';
 import { useRealtimeEvent } from '@/shared/realtime/hooks';
@@ -11,8 +12,21 @@ import { useServices } from '@/shared/services/appServices';
 import { useAccount, useSelectedMembership } from '@/shared/session/membership';
 import { selectClinic, SESSION_STORAGE_KEY, useSessionStore } from '@/shared/session/sessionStore';
 
-/** An unattended display keeps running when the session that opened it ends. */
-const DISPLAY_PATH = /^\/(board|lobby|ticket)\//;
+/** Calls `listener` after the render in which `value` changed. */
+function useValueChange<Value>(value: Value, listener: (previous: Value) => void): void {
+  const previousValue = useRef(value);
+  const handleChange = useEffectEvent(listener);
+  useEffect(() => {
+    const previous = previousValue.current;
+    previousValue.current = value;
+    if (previous !== value) handleChange(previous);
+  }, [value]);
+}
+
+/** An unattended board or a mail's link stays open when a session or a membership ends. */
+function useIsPublicScreen(): boolean {
+  return useSegments()[0] === '(public)';
+}
 
 function useConnection(): void {
   const { realtime } = useServices();
@@ -23,72 +37,87 @@ function useConnection(): void {
   useRealtimeEvent('data:stale', () => refreshQueries());
 }
 
-function useSignOutRedirect(): void {
-  const pathname = usePathname();
-  const handleSignOut = useEffectEvent(() => {
-    if (!DISPLAY_PATH.test(pathname)) goToTab('/sign-in');
+function useSessionChange(): void {
+  const sessionToken = useSessionStore((state) => state.sessionToken);
+  const isPublicScreen = useIsPublicScreen();
+  useValueChange(sessionToken, (previousToken) => {
+    // The store has emptied every query. Keys can hold search text, so unused ones are removed.
+    queryClient.removeQueries({ predicate: (query) => query.getObserversCount() === 0 });
+    void queryClient.invalidateQueries({ predicate: ({ state }) => state.data === undefined });
+    if (previousToken && !isPublicScreen) goToTab(sessionToken ? '/' : '/sign-in');
   });
-  useEffect(
-    () =>
-      useSessionStore.subscribe(
-        (state, previous) => previous.sessionToken && !state.sessionToken && handleSignOut(),
-      ),
-    [],
-  );
 }
 
 /** Browser tabs share one stored session, so a sign-in or sign-out in one applies to all. */
 function useSharedBrowserSession(): void {
   useEffect(() => {
     if (Platform.OS !== 'web') return;
-    const handleStorage = ({ key, newValue }: StorageEvent): void => {
+    const loadStoredSession = (): void => {
       const { sessionToken } = useSessionStore.getState();
-      if (key !== SESSION_STORAGE_KEY || (sessionToken && newValue?.includes(sessionToken))) return;
-      queryClient.clear();
+      // Within one session, each tab keeps its own clinic.
+      if (sessionToken && localStorage.getItem(SESSION_STORAGE_KEY)?.includes(sessionToken)) return;
       void useSessionStore.persist.rehydrate();
     };
-    addEventListener('storage', handleStorage);
-    return () => removeEventListener('storage', handleStorage);
+    // A page in the back/forward cache receives no storage events.
+    const eventNames = ['storage', 'pageshow'];
+    for (const name of eventNames) addEventListener(name, loadStoredSession);
+    return () => eventNames.forEach((name) => removeEventListener(name, loadStoredSession));
   }, []);
+}
+
+function describeRemoval(clinicName = 'the clinic that you last used'): string {
+  return `Your access to ${clinicName} was removed by a clinic owner.`;
 }
 
 function handleMembershipChange(previous: Membership, current: Membership | undefined): void {
   const queryKey = getClinicKey(previous.clinicId);
   if (!current) {
     queryClient.removeQueries({ queryKey });
-    showToast(`Your access to ${previous.clinicName} was removed by a clinic owner.`, 'warning');
-    if (previous.clinicId === useSessionStore.getState().clinicId) goToTab('/');
-  } else if (current.role !== previous.role || current.doctorId !== previous.doctorId) {
-    void queryClient.resetQueries({ queryKey });
+    if (previous.clinicId !== useSessionStore.getState().clinicId)
+      showToast(describeRemoval(previous.clinicName), 'warning');
+    return;
   }
+  if (current.role !== previous.role)
+    showToast(`Your role at ${current.clinicName} is now ${ROLE_LABELS[current.role]}.`, 'info');
+  if (
+    getDoctorRestriction(current) !== getDoctorRestriction(previous) ||
+    current.role !== previous.role
+  )
+    void queryClient.resetQueries({ queryKey });
+}
+
+function findMembership(account: Account | undefined, clinicId: string): Membership | undefined {
+  return account?.memberships.find((membership) => membership.clinicId === clinicId);
 }
 
 function useMembershipChanges(): void {
   const account = useAccount().data;
-  const previousAccount = useRef(account);
-  useEffect(() => {
-    const previous = previousAccount.current;
-    previousAccount.current = account;
-    if (!account || previous?.user.id !== account.user.id) return;
-    for (const membership of previous.memberships) {
-      handleMembershipChange(
-        membership,
-        account.memberships.find(({ clinicId }) => clinicId === membership.clinicId),
-      );
-    }
-  }, [account]);
+  const isPublicScreen = useIsPublicScreen();
+  useValueChange(account, (previous) => {
+    if (!account) return;
+    if (previous?.user.id === account.user.id)
+      for (const membership of previous.memberships)
+        handleMembershipChange(membership, findMembership(account, membership.clinicId));
+
+    const { clinicId, accessNotice } = useSessionStore.getState();
+    if (!clinicId || accessNotice || findMembership(account, clinicId)) return;
+    useSessionStore.setState({
+      accessNotice: describeRemoval(findMembership(previous, clinicId)?.clinicName),
+    });
+    if (!isPublicScreen) goToTab('/');
+  });
 
   // Storing an implicit choice keeps the user in their clinic when they join a second one.
   const clinicId = useSelectedMembership()?.clinicId;
   useEffect(() => {
     if (clinicId) selectClinic(clinicId);
-  }, [clinicId]);
+  }, [clinicId, account?.user.id]);
 }
 
 /** Keeps the socket, the cache and navigation in step with the session. */
 export function useSessionEffects(): void {
   useConnection();
-  useSignOutRedirect();
+  useSessionChange();
   useSharedBrowserSession();
   useMembershipChanges();
 }

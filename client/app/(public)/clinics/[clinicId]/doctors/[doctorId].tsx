@@ -1,0 +1,1 @@
+export { DoctorSchedulesScreen as default } from '@/features/directory/screens/DoctorSchedulesScreen';
