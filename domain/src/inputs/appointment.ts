@@ -38,7 +38,7 @@ export const bookingRowSchema = z
     ...patientDetailsShape,
     hasArrived: flagSchema.optional(),
   })
-  .refine((row) => row.patientId || row.name, {
+  .refine((row) => row.name || (row.patientId ?? null) !== null, {
     path: ['name'],
     error: 'Name required',
     // Runs even when another field is invalid, so that one save reports every error.

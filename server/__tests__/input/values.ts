@@ -43,7 +43,7 @@ export function getInvalidValues(validValue, nestingDepth = 20_000) {
   const valuesOfEachType = [
     '"1"',
     '1',
-    'true',
+    'false',
     toJson([validValue]),
     UNCONVERTIBLE,
     `{"length":${UNCONVERTIBLE}}`,
