@@ -23,6 +23,11 @@ export function listDates(fromDate: string, toDate: string): string[] {
   return Array.from({ length }, (_, index) => addDays(fromDate, index));
 }
 
+/** The dates of a weekly series. `weekdays` holds ISO weekday numbers. */
+export function listSeriesDates(fromDate: string, toDate: string, weekdays: number[]): string[] {
+  return listDates(fromDate, toDate).filter((date) => weekdays.includes(getWeekday(date)));
+}
+
 const formattersByTimezone = new Map<string, Intl.DateTimeFormat>();
 
 function getZonedParts(instant: string | number, timeZone: string): Record<string, string> {

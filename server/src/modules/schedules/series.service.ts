@@ -1,7 +1,6 @@
 import {
   createFieldError,
-  getWeekday,
-  listDates,
+  listSeriesDates,
   type Schedule,
   type SeriesCreateResult,
   type SeriesDeleteResult,
@@ -47,7 +46,7 @@ export async function createSeries(
   scope: ClinicScope,
   { weekdays, fromDate, toDate, ...template }: SeriesInput,
 ): Promise<SeriesCreateResult> {
-  const dates = listDates(fromDate, toDate).filter((date) => weekdays.includes(getWeekday(date)));
+  const dates = listSeriesDates(fromDate, toDate, weekdays);
   if (dates.length === 0)
     throw createFieldError('weekdays', 'None of these weekdays falls between the two dates');
   return createSchedules(scope, { ...template, seriesId: generateId() }, dates);
