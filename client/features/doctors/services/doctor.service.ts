@@ -1,7 +1,45 @@
-import type { Doctor } from '@turnwell/domain';
-import { fetchAllPages } from '@/shared/api/client';
+import type { Account, Doctor, StaffMember } from '@turnwell/domain';
+import type { DoctorInput } from '@turnwell/domain/inputs';
+import { fetchAllPages, sendRequest } from '@/shared/api/client';
+import { ApiError } from '@/shared/api/errors';
 import { PATHS } from '@/shared/api/paths';
+import { ACCOUNT_KEY, getClinicKey, queryClient, refreshQueries } from '@/shared/api/queryClient';
 
 export function fetchDoctors(clinicId: string): Promise<Doctor[]> {
   return fetchAllPages(PATHS.doctors, { pathParams: { clinicId } });
+}
+
+export async function createDoctor(clinicId: string, body: DoctorInput): Promise<Doctor> {
+  const doctor = await sendRequest<Doctor>('POST', PATHS.doctors, {
+    pathParams: { clinicId },
+    body,
+  });
+  await refreshQueries(getClinicKey(clinicId));
+  return doctor;
+}
+
+export async function updateDoctor(
+  { clinicId, id }: Doctor,
+  body: Partial<DoctorInput>,
+): Promise<void> {
+  await sendRequest('PATCH', PATHS.doctor, { pathParams: { clinicId, id }, body });
+  await refreshQueries(getClinicKey(clinicId));
+}
+
+export async function deleteDoctor({ clinicId, id }: Doctor): Promise<void> {
+  await sendRequest('DELETE', PATHS.doctor, { pathParams: { clinicId, id } });
+  await refreshQueries(getClinicKey(clinicId));
+}
+
+/** Sets `doctorId` on the signed-in owner's own staff row. */
+export async function linkOwnDoctor(clinicId: string, doctorId: string | null): Promise<void> {
+  const ownUserId = queryClient.getQueryData<Account>(ACCOUNT_KEY)?.user.id;
+  const staff = await fetchAllPages<StaffMember>(PATHS.staff, { pathParams: { clinicId } });
+  const ownMember = staff.find(({ userId }) => userId === ownUserId);
+  if (!ownMember) throw new ApiError('not_a_member', null);
+  await sendRequest('PATCH', PATHS.staffMember, {
+    pathParams: { clinicId, id: ownMember.id },
+    body: { doctorId },
+  });
+  await refreshQueries(ACCOUNT_KEY);
 }

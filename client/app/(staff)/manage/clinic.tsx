@@ -1,0 +1,1 @@
+export { EditClinicScreen as default } from '@/features/clinics/screens/EditClinicScreen';

@@ -1,0 +1,1 @@
+export { NewDoctorScreen as default } from '@/features/doctors/screens/NewDoctorScreen';

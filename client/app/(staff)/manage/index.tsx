@@ -1,0 +1,1 @@
+export { ManageClinicScreen as default } from '@/features/clinics/screens/ManageClinicScreen';

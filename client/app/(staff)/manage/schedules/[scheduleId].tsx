@@ -1,0 +1,1 @@
+export { EditScheduleScreen as default } from '@/features/planning/screens/EditScheduleScreen';
