@@ -2,6 +2,7 @@ import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { QueryView } from '@/components/layout';
 import { Avatar, Badge, Button, EmptyState, ListRow, RowGroup, Section } from '@/components/ui';
+import { formatRoom } from '@/shared/i18n/format';
 import { useMembership } from '@/shared/session/membership';
 import { useDoctors } from '../hooks/useDoctors';
 
@@ -34,7 +35,7 @@ export function DoctorSection(): ReactNode {
                 <ListRow
                   key={id}
                   title={id === ownDoctorId ? `${displayName} (you)` : displayName}
-                  subtitle={room ? `${specialty} · ${room}` : specialty}
+                  subtitle={room ? `${specialty} · ${formatRoom(room, 'en')}` : specialty}
                   leading={<Avatar name={displayName} />}
                   trailing={!active && <Badge label="Inactive" />}
                   onPress={() => router.push(`/manage/doctors/${id}`)}

@@ -8,7 +8,7 @@ import { describeAbsence } from '../absenceLabels';
 export function AbsenceOutcomeScreen({ absence }: { absence: Absence }): ReactNode {
   return (
     <Screen
-      title="Tell patients"
+      title="Doctor away"
       footer={<Button label="Done" variant="primary" onPress={goBack} />}
     >
       <Notice tone="success" message={`${describeAbsence(absence)} cancelled.`} />
