@@ -43,7 +43,10 @@ export interface Board {
   updatedAt: string;
 }
 
-export interface Lobby extends Pick<Board, 'clinicId' | 'clinicName' | 'timezone' | 'language'> {
+export interface Lobby extends Pick<
+  Board,
+  'clinicId' | 'clinicName' | 'timezone' | 'language' | 'updatedAt'
+> {
   /** One per active doctor with a schedule today, by doctor name. */
   boards: Board[];
 }

@@ -114,5 +114,7 @@ export async function readLobby(
   const { isPublic, displayKey, clinicName, timezone, language } = rows[0];
   const headersByDoctorId = new Map(rows.filter(({ id }) => id).map((row) => [row.doctorId, row]));
   const boards = [...headersByDoctorId.values()].map((header) => selectBoard(header, rows));
-  return { isPublic, displayKey, lobby: { clinicId, clinicName, timezone, language, boards } };
+  const updatedAt = new Date().toISOString();
+  const lobby = { clinicId, clinicName, timezone, language, boards, updatedAt };
+  return { isPublic, displayKey, lobby };
 }
