@@ -1,0 +1,3 @@
+export * from './parse';
+export { PatientListError } from './records';
+export type { ListedPatient } from './values';
