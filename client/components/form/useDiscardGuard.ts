@@ -14,11 +14,14 @@ export const DISCARD_QUESTION = {
 };
 
 /** Asks before the screen or the browser tab is left with unsaved text. Render the returned node. */
-export function useDiscardGuard(hasUnsavedChanges: boolean): ReactNode {
+export function useDiscardGuard(
+  hasUnsavedChanges: boolean,
+  question = DISCARD_QUESTION,
+): ReactNode {
   const navigation = useNavigation();
   const { requestConfirmation, confirmationSheet } = useConfirmation();
   usePreventRemove(hasUnsavedChanges, ({ data }) =>
-    requestConfirmation({ ...DISCARD_QUESTION, onConfirm: () => navigation.dispatch(data.action) }),
+    requestConfirmation({ ...question, onConfirm: () => navigation.dispatch(data.action) }),
   );
 
   useEffect(() => {
