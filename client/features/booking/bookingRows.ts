@@ -1,6 +1,4 @@
 import type { PatientMatch } from '@turnwell/domain';
-import { bookingSchema } from '@turnwell/domain/inputs';
-import { z } from 'zod';
 
 /** A row as the form holds it. A string in `age` or an unknown `sex` is text that could not be read. */
 export interface BookingRowValues {
@@ -26,12 +24,8 @@ export const EMPTY_ROW: BookingRowValues = {
   note: '',
 };
 
-/** The request's own rules, applied after each returning patient has replaced the typed fields. */
-export const bookingFormSchema = z.preprocess(
-  ({ rows }: BookingFormValues) => ({
-    rows: rows.map(({ patient, ...row }) =>
-      patient ? { patientId: patient.id, name: patient.name, note: row.note } : row,
-    ),
-  }),
-  bookingSchema,
-);
+export function isRowEmpty({ patient, name, phone, age, sex, note }: BookingRowValues): boolean {
+  return (
+    !patient && age === null && sex === EMPTY_ROW.sex && `${name}${phone}${note}`.trim() === ''
+  );
+}

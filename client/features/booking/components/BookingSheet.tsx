@@ -12,8 +12,9 @@ import {
 } from '@/components/ui';
 import { brandColors } from '@/constants/colors';
 import { getAppointmentBadge } from '@/features/appointments/appointmentLabels';
-import { formatScheduleTime } from '@/features/schedules/scheduleLabels';
-import { UNCONFIRMED_QUESTION, type Booking } from '../hooks/useBooking';
+import { TicketActions } from '@/features/tickets/components/TicketActions';
+import { formatScheduleTitle, UNCONFIRMED_QUESTION } from '../bookingLabels';
+import type { Booking } from '../hooks/useBooking';
 import { AddSeatsButton, BookingFooter } from './BookingFooter';
 import { RejectedRows } from './RejectedRows';
 
@@ -100,16 +101,13 @@ export function BookingSheet({
   return (
     <Sheet
       title={title}
-      subtitle={
-        schedule
-          ? `${schedule.doctorName}, ${formatScheduleTime(schedule)}`
-          : 'Choose an open schedule'
-      }
+      subtitle={schedule ? formatScheduleTitle(schedule) : 'Choose an open schedule'}
       onClose={requestClose}
       footer={<BookingFooter booking={booking}>{actions}</BookingFooter>}
     >
       {!outcome && children}
       {appointment && <TokenCard appointment={appointment} />}
+      {appointment && schedule && <TicketActions appointment={appointment} schedule={schedule} />}
       {outcome && schedule && !appointment && (
         <RejectedRows rejected={outcome.rejected} scheduleId={schedule.id} />
       )}

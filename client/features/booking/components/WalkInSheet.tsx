@@ -1,43 +1,53 @@
 import type { Schedule } from '@turnwell/domain';
 import type { ReactNode } from 'react';
 import { FormProvider, useFormState } from 'react-hook-form';
-import { useServerForm } from '@/components/form';
+import { FormTextField } from '@/components/form';
 import { Button } from '@/components/ui';
-import { bookingFormSchema, EMPTY_ROW } from '../bookingRows';
 import { useBooking } from '../hooks/useBooking';
+import { useBookingForm, type BookingForm } from '../hooks/useBookingForm';
 import { useRowPatient } from '../hooks/useRowPatient';
+import { closeSuggestions } from '../suggestionStore';
 import { BookingSheet } from './BookingSheet';
 import { PatientSearchField } from './PatientSearchField';
 import { ReturningPatient } from './ReturningPatient';
 
-function WalkInFields({ isLocked, onSave }: { isLocked: boolean; onSave: () => void }): ReactNode {
-  const [patient, setPatient] = useRowPatient(0);
-  if (patient)
-    return (
-      <ReturningPatient patient={patient} isLocked={isLocked} onClear={() => setPatient(null)} />
-    );
-
-  const fieldProps = {
+function WalkInFields({ form, isLocked }: { form: BookingForm; isLocked: boolean }): ReactNode {
+  const { patient, selectPatient, clearPatient } = useRowPatient(0, form.setFocus);
+  const inputProps = {
     readOnly: isLocked,
     enterKeyHint: 'done',
-    onSelect: setPatient,
-    onSubmitEditing: onSave,
+    onSubmitEditing: form.submit,
   } as const;
   return (
     <>
-      <PatientSearchField
-        name="rows.0.name"
-        label="Name"
-        autoCapitalize="words"
-        autoFocus
-        {...fieldProps}
-      />
-      <PatientSearchField
-        name="rows.0.phone"
-        label="Phone"
+      {patient ? (
+        <ReturningPatient patient={patient} isLocked={isLocked} onClear={clearPatient} />
+      ) : (
+        <>
+          <PatientSearchField
+            name="rows.0.name"
+            label="Name"
+            autoCapitalize="words"
+            autoFocus
+            onSelect={selectPatient}
+            {...inputProps}
+          />
+          <PatientSearchField
+            name="rows.0.phone"
+            label="Phone"
+            placeholder="Optional"
+            inputMode="tel"
+            onSelect={selectPatient}
+            {...inputProps}
+          />
+        </>
+      )}
+      <FormTextField
+        name="rows.0.note"
+        label="Note"
         placeholder="Optional"
-        inputMode="tel"
-        {...fieldProps}
+        onFocus={closeSuggestions}
+        {...inputProps}
       />
     </>
   );
@@ -51,15 +61,12 @@ export function WalkInSheet({
   onClose: () => void;
 }): ReactNode {
   const booking = useBooking();
-  const form = useServerForm({
-    schema: bookingFormSchema,
-    defaultValues: { rows: [EMPTY_ROW] },
-    save: ({ rows }) =>
-      booking.bookRows(
-        schedule,
-        rows.map((row) => ({ ...row, hasArrived: true })),
-      ),
-  });
+  const form = useBookingForm((rows) =>
+    booking.bookRows(
+      schedule,
+      rows.map((row) => ({ ...row, hasArrived: true })),
+    ),
+  );
   const { isDirty } = useFormState({ control: form.control });
   const startNextWalkIn = (): void => {
     form.reset();
@@ -77,7 +84,7 @@ export function WalkInSheet({
         onSave={form.submit}
         onClose={onClose}
       >
-        <WalkInFields isLocked={booking.isLocked} onSave={form.submit} />
+        <WalkInFields form={form} isLocked={booking.isLocked} />
       </BookingSheet>
     </FormProvider>
   );

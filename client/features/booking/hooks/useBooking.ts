@@ -2,7 +2,7 @@ import { useMutation } from '@tanstack/react-query';
 import type { Appointment, Rejection, Schedule } from '@turnwell/domain';
 import type { BookingRow } from '@turnwell/domain/inputs';
 import { useRef, useState } from 'react';
-import { ApiError, getErrorCode } from '@/shared/api/errors';
+import { ApiError } from '@/shared/api/errors';
 import {
   createIdempotencyKey,
   sendBooking,
@@ -27,24 +27,13 @@ export interface Booking {
   isUnconfirmed: boolean;
   /** The rows must not be edited. */
   isLocked: boolean;
-  /** Rejects only with a 422, for the form's fields. Every failure is also in `error`. */
-  bookRows: (schedule: Schedule, rows: BookingRow[]) => Promise<void>;
+  /** Resolves to the request's failure, or to null. */
+  bookRows: (schedule: Schedule, rows: BookingRow[]) => Promise<Error | null>;
   /** Raises the capacity, then books the rows that were rejected as `schedule_full`. */
-  addSeats: (schedule: Schedule, capacity: number) => Promise<void>;
+  addSeats: (schedule: Schedule, capacity: number) => void;
   retryRequest: () => void;
   clearOutcome: () => void;
 }
-
-/** Replaces the usual discard question, whose "has not been saved" may be false here. */
-export const UNCONFIRMED_QUESTION = {
-  title: 'Leave without checking?',
-  message:
-    'This booking may have been saved. Retry finds out. If you leave, look at the schedule before booking again.',
-  confirmLabel: 'Leave',
-  cancelLabel: 'Stay',
-  isDestructive: true,
-  isWrite: false,
-};
 
 const UNLOCKING_STATUSES = [409, 422];
 
@@ -69,7 +58,7 @@ export function useBooking(): Booking {
     setIsUnconfirmed(false);
   };
 
-  const { mutate, mutateAsync, error, isPending } = useMutation({
+  const { mutate, mutateAsync, reset, error, isPending } = useMutation({
     mutationFn: sendBooking,
     onSuccess: ({ created, rejected }, { rows }) => {
       settleRequest();
@@ -89,12 +78,15 @@ export function useBooking(): Booking {
       isPossiblySaved(failure, isUnconfirmed) ? setIsUnconfirmed(true) : settleRequest(),
   });
 
-  const startRequest = async (request: Omit<BookingRequest, 'idempotencyKey'>): Promise<void> => {
-    if (unsettledRequest.current) return;
+  const startRequest = async (
+    request: Omit<BookingRequest, 'idempotencyKey'>,
+  ): Promise<Error | null> => {
+    if (unsettledRequest.current) return null;
     unsettledRequest.current = { ...request, idempotencyKey: createIdempotencyKey() };
-    await mutateAsync(unsettledRequest.current).catch((failure: unknown) => {
-      if (getErrorCode(failure) === 'validation_failed') throw failure;
-    });
+    return mutateAsync(unsettledRequest.current).then(
+      () => null,
+      (failure: Error) => failure,
+    );
   };
 
   return {
@@ -105,7 +97,7 @@ export function useBooking(): Booking {
     isLocked: isPending || isUnconfirmed,
     bookRows: (schedule, rows) => startRequest({ schedule, rows }),
     addSeats: (schedule, capacity) =>
-      startRequest({
+      void startRequest({
         schedule,
         capacity,
         rows: outcome?.rejected.filter(isSeatMissing).map(({ row }) => row) ?? [],
@@ -113,6 +105,9 @@ export function useBooking(): Booking {
     retryRequest: () => {
       if (unsettledRequest.current) mutate(unsettledRequest.current);
     },
-    clearOutcome: () => setOutcome(null),
+    clearOutcome: () => {
+      reset();
+      setOutcome(null);
+    },
   };
 }

@@ -1,12 +1,30 @@
 import type { PatientMatch } from '@turnwell/domain';
-import { useController } from 'react-hook-form';
+import { useController, type UseFormSetFocus } from 'react-hook-form';
 import type { BookingFormValues } from '../bookingRows';
 
-/** The returning patient of a form row, and a function that sets or clears it. */
+interface RowPatient {
+  patient: PatientMatch | null;
+  selectPatient: (patient: PatientMatch) => void;
+  clearPatient: () => void;
+}
+
+/** The returning patient of a form row. A change replaces the focused control, so it moves the focus. */
 export function useRowPatient(
   rowIndex: number,
-): [PatientMatch | null, (patient: PatientMatch | null) => void] {
+  setFocus: UseFormSetFocus<BookingFormValues>,
+): RowPatient {
   const name = `rows.${rowIndex}.patient` as const;
   const { value, onChange } = useController<BookingFormValues, typeof name>({ name }).field;
-  return [value, onChange];
+  return {
+    patient: value,
+    selectPatient: (patient) => {
+      onChange(patient);
+      setFocus(`rows.${rowIndex}.note`);
+    },
+    clearPatient: () => {
+      onChange(null);
+      // The name field exists only after the next render.
+      setTimeout(() => setFocus(`rows.${rowIndex}.name`));
+    },
+  };
 }

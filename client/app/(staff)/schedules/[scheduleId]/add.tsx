@@ -1,0 +1,1 @@
+export { BatchAddScreen as default } from '@/features/booking/screens/BatchAddScreen';
