@@ -12,6 +12,7 @@ export const sizes = {
   avatar: 40,
   dot: 6,
   progressBar: 6,
+  chartHeight: 200,
   sheetWidth: 520,
   contentWidth: 720,
   wideContentWidth: 1280,
@@ -27,6 +28,9 @@ export const shadows = {
   card: '0 2px 12px rgba(27, 42, 74, 0.06)',
   raised: '0 8px 24px rgba(27, 42, 74, 0.2)',
 };
+
+/** For the web's own elements and SVG text, which do not get the system font by default. */
+export const WEB_FONT_FAMILY = '-apple-system, BlinkMacSystemFont, "Segoe UI", Roboto, sans-serif';
 
 export const typography = {
   hero: { fontSize: 72, lineHeight: 80, fontWeight: '800', fontVariant: ['tabular-nums'] },

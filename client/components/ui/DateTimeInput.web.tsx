@@ -1,4 +1,5 @@
 import type { ReactNode } from 'react';
+import { WEB_FONT_FAMILY } from '@/constants/tokens';
 import type { DateTimeInputProps } from './DateTimeInput.types';
 import { useInputStyles } from './Field';
 
@@ -14,7 +15,7 @@ export function DateTimeInput({ label, mode, value, onChange }: DateTimeInputPro
         boxSizing: 'border-box',
         width: '100%',
         minWidth: 0,
-        fontFamily: 'system-ui, sans-serif',
+        fontFamily: WEB_FONT_FAMILY,
       }}
     />
   );
