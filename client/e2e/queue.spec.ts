@@ -89,6 +89,8 @@ test('acceptance 8: cancelling a schedule cancels open appointments and refuses 
   await getField(page, 'Reason').fill('Doctor is unwell');
   await auditScreen(page, 'schedule-cancel');
   await getButton(page, 'Cancel schedule').click();
+  await expect(getButton(page, /^Message /)).toHaveCount(3);
+  await getButton(page, 'Done').click();
 
   for (const token of [1, 2, 3])
     await expect(getGroup(page, `Token ${token}`)).toContainText('Cancelled');

@@ -1,8 +1,9 @@
 import { isAppointmentOpen, type AppointmentDetail, type Schedule } from '@turnwell/domain';
 import { useState, type ReactNode } from 'react';
 import { goBack } from '@/components/layout';
-import { Button, Row, showToast, useConfirmation } from '@/components/ui';
+import { Button, Row, Section, showToast, useConfirmation } from '@/components/ui';
 import { listMovableAppointments, MoveSheet } from '@/features/queue/components/MoveSheet';
+import { TicketActions } from '@/features/tickets/components/TicketActions';
 import { useWrite } from '@/shared/hooks/useWrite';
 import { deleteAppointment } from '../services/appointment.service';
 import { EditPatientSheet } from './EditPatientSheet';
@@ -69,6 +70,11 @@ export function AppointmentActions({
             />
           )}
         </Row>
+      )}
+      {isAppointmentOpen(appointment.status) && (
+        <Section title="Ticket">
+          <TicketActions appointment={appointment} schedule={schedule} />
+        </Section>
       )}
       {openSheet === 'priority' && <PrioritySheet appointment={appointment} onClose={closeSheet} />}
       {openSheet === 'edit' && <EditPatientSheet appointment={appointment} onClose={closeSheet} />}

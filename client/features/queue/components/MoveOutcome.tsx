@@ -7,6 +7,7 @@ import {
 import type { ReactNode } from 'react';
 import { Notice } from '@/components/ui';
 import { formatScheduleTime } from '@/features/schedules/scheduleLabels';
+import { TellPatientsList } from '@/features/tickets/components/TellPatientsList';
 
 interface MoveOutcomeProps {
   requested: Appointment[];
@@ -36,6 +37,12 @@ export function MoveOutcome({
           tone="warning"
           title={`${formatCount(rejected.length, 'patient')} stayed here`}
           message={rejectionLines.join('\n')}
+        />
+      )}
+      {transferred.length > 0 && (
+        <TellPatientsList
+          change="moved"
+          groups={[{ schedule: target, appointments: transferred }]}
         />
       )}
     </>

@@ -1,41 +1,17 @@
 import { isScheduleOpen, type AppointmentStatus, type ScheduleDetail } from '@turnwell/domain';
 import { router } from 'expo-router';
-import { useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 import { Button, Column, LiveAnnouncement, Row, StatTile } from '@/components/ui';
 import { spacing } from '@/constants/tokens';
-import { StaffStatusLine } from '@/features/schedules/components/ScheduleStatusLine';
 import { useWrite } from '@/shared/hooks/useWrite';
 import { useHasJustChanged } from '../hooks/useHasJustChanged';
-import { callNext, changeScheduleStatus } from '../services/queue.service';
+import { callNext } from '../services/queue.service';
 import { FinishEstimateNotice } from './FinishEstimateNotice';
 import { NextCard } from './NextCard';
 import { NowServingCard } from './NowServingCard';
-import { PauseSheet } from './PauseSheet';
+import { QueueStatusRow } from './QueueStatusRow';
 import { UndoBar } from './UndoBar';
-
-function PauseButton({ detail: { schedule } }: { detail: ScheduleDetail }): ReactNode {
-  const [isPausing, setIsPausing] = useState(false);
-  const resume = useWrite(() => changeScheduleStatus(schedule, { status: 'running' }));
-  return (
-    <>
-      {schedule.status === 'delayed' ? (
-        <Button
-          label="Resume"
-          icon="play"
-          variant="primary"
-          isCompact
-          isWrite
-          isLoading={resume.isPending}
-          onPress={resume.mutate}
-        />
-      ) : (
-        <Button label="Pause" icon="pause" isCompact isWrite onPress={() => setIsPausing(true)} />
-      )}
-      {isPausing && <PauseSheet schedule={schedule} onClose={() => setIsPausing(false)} />}
-    </>
-  );
-}
 
 export function QueueControls({ detail }: { detail: ScheduleDetail }): ReactNode {
   const { schedule, appointments, nowServingAppointment } = detail;
@@ -55,14 +31,9 @@ export function QueueControls({ detail }: { detail: ScheduleDetail }): ReactNode
       <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.section}>
         <NowServingCard queue={detail} isLocked={hasJustChanged || call.isPending} />
         <NextCard queue={detail} />
-        <Row>
-          <Column isFlexible>
-            <StaffStatusLine schedule={schedule} />
-          </Column>
-          {isOpen && <PauseButton detail={detail} />}
-        </Row>
+        <QueueStatusRow detail={detail} />
         <FinishEstimateNotice schedule={schedule} />
-        <Row>
+        <Row isWrapping>
           <StatTile icon="clock" label="Waiting" value={countStatus('arrived')} />
           <StatTile icon="check-circle" label="Seen" value={countStatus('finished')} />
           <StatTile icon="calendar" label="Expected" value={countStatus('booked')} />

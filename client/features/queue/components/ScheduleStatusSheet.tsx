@@ -3,6 +3,7 @@ import {
   formatCount,
   isAppointmentOpen,
   listScheduleTransitions,
+  type Schedule,
   type ScheduleDetail,
   type ScheduleStatus,
 } from '@turnwell/domain';
@@ -18,6 +19,7 @@ import { listMovableAppointments, MoveSheet } from './MoveSheet';
 
 interface ScheduleStatusSheetProps {
   detail: ScheduleDetail;
+  onSaved: (schedule: Schedule) => void;
   onClose: () => void;
 }
 
@@ -54,7 +56,11 @@ function CancellationFields({ detail }: { detail: ScheduleDetail }): ReactNode {
   );
 }
 
-export function ScheduleStatusSheet({ detail, onClose }: ScheduleStatusSheetProps): ReactNode {
+export function ScheduleStatusSheet({
+  detail,
+  onSaved,
+  onClose,
+}: ScheduleStatusSheetProps): ReactNode {
   const { schedule } = detail;
   const form = useServerForm({
     schema: scheduleStatusSchema,
@@ -65,12 +71,12 @@ export function ScheduleStatusSheet({ detail, onClose }: ScheduleStatusSheetProp
     },
     save: async ({ status, delayMinutes, statusNote }) => {
       const hasNote = status === 'delayed' || status === 'cancelled';
-      await changeScheduleStatus(schedule, {
+      const queue = await changeScheduleStatus(schedule, {
         status,
         delayMinutes,
         statusNote: hasNote ? statusNote : null,
       });
-      onClose();
+      onSaved(queue.schedule);
     },
   });
   const status = useWatch({ control: form.control, name: 'status' });

@@ -1,9 +1,10 @@
-import { formatDate } from '@turnwell/domain';
+import { formatDate, isScheduleOpen } from '@turnwell/domain';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { QueryView, Screen } from '@/components/layout';
 import { Chips, Column } from '@/components/ui';
 import { spacing } from '@/constants/tokens';
+import { WalkInButton } from '@/features/booking/components/WalkInButton';
 import { NoSchedules } from '@/features/schedules/components/NoSchedules';
 import { useScheduleDetail, useSchedulesOfDate } from '@/features/schedules/hooks/useSchedules';
 import { useSelectedSchedule } from '@/features/schedules/hooks/useSelectedSchedule';
@@ -29,6 +30,10 @@ export function QueueScreen(): ReactNode {
       subtitle={schedule?.doctorName ?? formatDate(today, 'long')}
       isTab
       isFixed
+      headerAction={
+        schedule &&
+        isScheduleOpen(schedule.status) && <WalkInButton schedule={schedule} isCompact />
+      }
     >
       <Column gap="none" isFlexible style={styles.content}>
         <QueryView query={query}>

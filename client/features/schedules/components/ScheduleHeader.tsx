@@ -4,13 +4,18 @@ import { useState, type ReactNode } from 'react';
 import { Button, Card, ProgressBar, Row, Text } from '@/components/ui';
 import { listMovableAppointments, MoveSheet } from '@/features/queue/components/MoveSheet';
 import { ScheduleStatusSheet } from '@/features/queue/components/ScheduleStatusSheet';
+import {
+  getOutcomeLabel,
+  StatusOutcomeSheet,
+} from '@/features/queue/components/StatusOutcomeSheet';
 import { formatOccupancy } from '../scheduleLabels';
 import { StaffStatusLine } from './ScheduleStatusLine';
 
 export function ScheduleHeader({ detail }: { detail: ScheduleDetail }): ReactNode {
-  const [openSheet, setOpenSheet] = useState<'status' | 'move' | null>(null);
+  const [openSheet, setOpenSheet] = useState<'status' | 'move' | 'outcome' | null>(null);
   const closeSheet = (): void => setOpenSheet(null);
   const { schedule, appointments } = detail;
+  const outcomeLabel = getOutcomeLabel(detail);
   return (
     <Card gap="sm">
       <Row justify="space-between" isWrapping>
@@ -51,8 +56,25 @@ export function ScheduleHeader({ detail }: { detail: ScheduleDetail }): ReactNod
           isFlexible
           onPress={() => router.push(`/board/${schedule.clinicId}/${schedule.doctorId}`)}
         />
+        {outcomeLabel && (
+          <Button
+            label={outcomeLabel}
+            isCompact
+            isFlexible
+            onPress={() => setOpenSheet('outcome')}
+          />
+        )}
       </Row>
-      {openSheet === 'status' && <ScheduleStatusSheet detail={detail} onClose={closeSheet} />}
+      {openSheet === 'status' && (
+        <ScheduleStatusSheet
+          detail={detail}
+          onSaved={(saved) =>
+            setOpenSheet(getOutcomeLabel({ schedule: saved, appointments }) ? 'outcome' : null)
+          }
+          onClose={closeSheet}
+        />
+      )}
+      {openSheet === 'outcome' && <StatusOutcomeSheet outcome={detail} onClose={closeSheet} />}
       {openSheet === 'move' && (
         <MoveSheet schedule={schedule} appointments={appointments} onClose={closeSheet} />
       )}

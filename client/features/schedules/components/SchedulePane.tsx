@@ -7,6 +7,7 @@ import { getVisibleData, QueryFallback } from '@/components/layout';
 import { Button, Column, EmptyState, Row } from '@/components/ui';
 import { spacing } from '@/constants/tokens';
 import { AppointmentRow } from '@/features/appointments/components/AppointmentRow';
+import { WalkInButton } from '@/features/booking/components/WalkInButton';
 import { UndoBar } from '@/features/queue/components/UndoBar';
 import { useScheduleDetail } from '../hooks/useSchedules';
 import { ScheduleHeader } from './ScheduleHeader';
@@ -67,6 +68,7 @@ export function SchedulePane({ scheduleId }: { scheduleId: string }): ReactNode 
               isWrite
               onPress={() => router.push(`/schedules/${scheduleId}/add`)}
             />
+            <WalkInButton schedule={detail.schedule} variant="main" isFlexible />
           </Row>
         )}
       </Column>
