@@ -1,7 +1,8 @@
 import type { ReactNode } from 'react';
 import { FormProvider, useFormState, type FieldValues } from 'react-hook-form';
 import { Screen, type ScreenProps } from '@/components/layout';
-import { Button, Sheet, useConfirmation, type SheetProps } from '@/components/ui';
+import { Button, Notice, Sheet, useConfirmation, type SheetProps } from '@/components/ui';
+import { useIsOnline } from '@/shared/connection/connectionStore';
 import { FormError } from './fields';
 import { DISCARD_QUESTION, useDiscardGuard } from './useDiscardGuard';
 import type { ServerForm } from './useServerForm';
@@ -63,6 +64,14 @@ export function FormScreen<Values extends FieldValues, Input>({
   );
 }
 
+/** A sheet covers the screen's ConnectionBanner, so it says by itself why saving is disabled. */
+function OfflineNotice(): ReactNode {
+  if (useIsOnline()) return null;
+  return (
+    <Notice tone="warning" icon="wifi-off" message="You are offline. What you typed is kept." />
+  );
+}
+
 /** The Sheet counterpart of FormScreen. */
 export function FormSheet<Values extends FieldValues, Input>({
   children,
@@ -81,6 +90,7 @@ export function FormSheet<Values extends FieldValues, Input>({
         onClose={requestClose}
         footer={
           <>
+            <OfflineNotice />
             <FormFooter {...props} />
             {footer}
           </>
