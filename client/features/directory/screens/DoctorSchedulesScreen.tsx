@@ -1,8 +1,9 @@
 import { getBoardRoom } from '@turnwell/domain';
-import { router, useLocalSearchParams } from 'expo-router';
+import { router, useIsFocused, useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
 import { getVisibleData, PagedList, QueryFallback, Screen } from '@/components/layout';
 import { Button, Card } from '@/components/ui';
+import { refreshQueries } from '@/shared/api/queryClient';
 import { usePagedQuery } from '@/shared/api/usePagedQuery';
 import { useRealtimeEvent, useRoom } from '@/shared/realtime/hooks';
 import { ScheduleSummary } from '../components/ScheduleSummary';
@@ -12,17 +13,14 @@ import { fetchPublicSchedules } from '../services/directory.service';
 export function DoctorSchedulesScreen(): ReactNode {
   const { clinicId, doctorId } = useLocalSearchParams<{ clinicId: string; doctorId: string }>();
   const clinicQuery = usePublicClinic(clinicId);
+  const queryKey = ['directory', 'schedules', clinicId, doctorId];
   const schedules = usePagedQuery({
-    queryKey: ['directory', 'schedules', clinicId, doctorId],
+    queryKey,
     fetchPage: (cursor) => fetchPublicSchedules(clinicId, doctorId, cursor),
   });
-  useRoom(getBoardRoom(clinicId, doctorId), schedules.refetch);
-  useRealtimeEvent('queue:update', ({ schedule }) => {
-    const listed = schedules.data?.find(({ id }) => id === schedule?.id);
-    if (!listed || !schedule) return;
-    if (listed.status !== schedule.status || listed.expectedResumeAt !== schedule.expectedResumeAt)
-      schedules.refetch();
-  });
+  const isFocused = useIsFocused();
+  useRoom(isFocused ? getBoardRoom(clinicId, doctorId) : null, () => refreshQueries(queryKey));
+  useRealtimeEvent('queue:update', () => isFocused && refreshQueries(queryKey));
 
   const clinic = getVisibleData(clinicQuery);
   if (!clinic)

@@ -37,13 +37,18 @@ function useConnection(): void {
   useRealtimeEvent('data:stale', () => refreshQueries());
 }
 
+/** The store has emptied every query. Unused ones are removed, because keys can hold search text. */
+function reloadMountedQueries(): void {
+  queryClient.removeQueries({ predicate: (query) => query.getObserversCount() === 0 });
+  void queryClient.invalidateQueries({ predicate: ({ state }) => state.data === undefined });
+}
+
 function useSessionChange(): void {
   const sessionToken = useSessionStore((state) => state.sessionToken);
   const isPublicScreen = useIsPublicScreen();
   useValueChange(sessionToken, (previousToken) => {
-    // The store has emptied every query. Keys can hold search text, so unused ones are removed.
-    queryClient.removeQueries({ predicate: (query) => query.getObserversCount() === 0 });
-    void queryClient.invalidateQueries({ predicate: ({ state }) => state.data === undefined });
+    // Deferred until every effect of this render has unmounted or disabled its queries.
+    void Promise.resolve().then(reloadMountedQueries);
     if (previousToken && !isPublicScreen) goToTab(sessionToken ? '/' : '/sign-in');
   });
 }
