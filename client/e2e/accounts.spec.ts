@@ -260,5 +260,5 @@ test('an owner can step down only once there is another', async ({ clinic, openD
   await openTab(page, 'More');
   await expect(getText(page, 'Receptionist at Lakeside Clinic')).toBeVisible();
   await page.goto('/staff/invite');
-  await expect(getText(page, 'Your role does not allow this.')).toBeVisible();
+  await expect(getText(page, 'Only an owner can open this')).toBeVisible();
 });

@@ -1,9 +1,10 @@
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { goToTab, QueryView, Screen } from '@/components/layout';
-import { Avatar, Badge, Button, ListRow, Notice, RowGroup } from '@/components/ui';
+import { Avatar, Badge, Button, ListRow, RowGroup } from '@/components/ui';
 import { useAccount, useSelectedMembership } from '@/shared/session/membership';
-import { selectClinic, useSessionStore } from '@/shared/session/sessionStore';
+import { selectClinic } from '@/shared/session/sessionStore';
+import { AccessNotice } from '../components/AccessNotice';
 import { ROLE_LABELS } from '../roleLabels';
 import { signOut } from '../services/auth.service';
 
@@ -11,7 +12,6 @@ import { signOut } from '../services/auth.service';
 export function ClinicPickerScreen({ isTab }: { isTab?: boolean }): ReactNode {
   const account = useAccount();
   const currentClinicId = useSelectedMembership()?.clinicId;
-  const accessNotice = useSessionStore((state) => state.accessNotice);
   const openClinic = (clinicId: string): void => {
     selectClinic(clinicId);
     if (!isTab) goToTab('/');
@@ -23,7 +23,7 @@ export function ClinicPickerScreen({ isTab }: { isTab?: boolean }): ReactNode {
       isTab={isTab}
       footer={isTab && <Button label="Sign out" variant="ghost" onPress={signOut} />}
     >
-      {accessNotice ? <Notice tone="warning" message={accessNotice} /> : null}
+      <AccessNotice />
       <QueryView query={account}>
         {({ memberships }) => (
           <RowGroup>

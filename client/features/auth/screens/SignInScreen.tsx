@@ -4,15 +4,15 @@ import type { ReactNode } from 'react';
 import { FormProvider } from 'react-hook-form';
 import { FormFooter, useServerForm } from '@/components/form';
 import { Screen } from '@/components/layout';
-import { Button, Card, Notice, Row } from '@/components/ui';
-import { useIsSignedIn, useSessionStore } from '@/shared/session/sessionStore';
+import { Button, Card, Row } from '@/components/ui';
+import { useIsSignedIn } from '@/shared/session/sessionStore';
+import { AccessNotice } from '../components/AccessNotice';
 import { BrandCard } from '../components/BrandCard';
 import { EmailField } from '../components/EmailField';
 import { PasswordField } from '../components/PasswordField';
 import { signIn } from '../services/auth.service';
 
 function SignInForm(): ReactNode {
-  const accessNotice = useSessionStore((state) => state.accessNotice);
   const form = useServerForm({
     schema: signInSchema,
     defaultValues: { email: '', password: '' },
@@ -25,7 +25,7 @@ function SignInForm(): ReactNode {
   return (
     <FormProvider {...form}>
       <Screen title="Sign in" subtitle="For clinic staff. Patients need no account." isTab>
-        {accessNotice ? <Notice tone="warning" message={accessNotice} /> : <BrandCard />}
+        <AccessNotice fallback={<BrandCard />} />
         <Card>
           <EmailField enterKeyHint="next" onSubmitEditing={() => form.setFocus('password')} />
           <PasswordField onSubmitEditing={form.submit} />

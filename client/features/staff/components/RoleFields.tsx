@@ -6,6 +6,7 @@ import { useController, useFormContext } from 'react-hook-form';
 import { FormChoiceField } from '@/components/form';
 import { Button, Card, Chips, Field, type Choice } from '@/components/ui';
 import { ROLE_LABELS } from '@/features/auth/roleLabels';
+import { toDoctorChoices } from '@/features/doctors/doctorChoices';
 import type { StaffData } from './StaffGate';
 
 interface RoleFieldsProps extends StaffData {
@@ -44,10 +45,7 @@ export function RoleFields(props: RoleFieldsProps): ReactNode {
     clearErrors('doctorId');
     onChange(nextRole);
   };
-  const doctorChoices = listLinkableDoctors(props).map(({ id, displayName }) => ({
-    value: id,
-    label: displayName,
-  }));
+  const doctorChoices = toDoctorChoices(listLinkableDoctors(props));
 
   return (
     <Card>

@@ -1,7 +1,7 @@
 import { useQuery } from '@tanstack/react-query';
 import type { Doctor, StaffMember } from '@turnwell/domain';
 import type { ReactNode } from 'react';
-import { getVisibleData, QueryFallback, Screen } from '@/components/layout';
+import { QueryScreen } from '@/components/layout';
 import { useDoctors } from '@/features/doctors/hooks/useDoctors';
 import { getClinicKey } from '@/shared/api/queryClient';
 import { useMembership } from '@/shared/session/membership';
@@ -12,7 +12,7 @@ export interface StaffData {
   doctors: Doctor[];
 }
 
-/** Renders a screen once the clinic's staff and doctors are loaded. Only an owner can load them. */
+/** Renders a screen once the clinic's staff and doctors are loaded. */
 export function StaffGate({ children }: { children: (data: StaffData) => ReactNode }): ReactNode {
   const { clinicId } = useMembership();
   const staffQuery = useQuery({
@@ -20,12 +20,13 @@ export function StaffGate({ children }: { children: (data: StaffData) => ReactNo
     queryFn: () => fetchStaff(clinicId),
   });
   const doctorsQuery = useDoctors();
-  const staff = getVisibleData(staffQuery);
-  const doctors = getVisibleData(doctorsQuery);
-  if (staff && doctors) return children({ staff, doctors });
   return (
-    <Screen title="Staff">
-      <QueryFallback query={staff ? doctorsQuery : staffQuery} />
-    </Screen>
+    <QueryScreen title="Staff" query={staffQuery}>
+      {(staff) => (
+        <QueryScreen title="Staff" query={doctorsQuery}>
+          {(doctors) => children({ staff, doctors })}
+        </QueryScreen>
+      )}
+    </QueryScreen>
   );
 }
