@@ -2,15 +2,17 @@ import { once } from 'node:events';
 import { request as createRequest } from 'node:https';
 import { json } from 'node:stream/consumers';
 import { io } from 'socket.io-client';
-import { expect, onTestFinished, test } from 'vitest';
+import { afterAll, expect, onTestFinished, test } from 'vitest';
 import { createClinic, generateEmail, PASSWORD, startTestServer } from '#support';
-import { startTlsProxy } from './tlsProxy';
+import { startTlsProxy } from '../support/tlsProxy';
 
 const PUBLIC_URL = 'https://queue.clinic.example';
 const server = await startTestServer({ TRUST_PROXY: '1', PUBLIC_URL });
 const directServer = await startTestServer();
+const { url, agent, stop } = await startTlsProxy(server);
+afterAll(stop);
 
-async function postThroughProxy({ url, agent }, path, body, headers?) {
+async function postThroughProxy(path, body, headers?) {
   const request = createRequest(`${url}/api${path}`, {
     agent,
     method: 'POST',
@@ -29,13 +31,11 @@ async function getCodeAfterLockout(postJson, lockedAddress, nextAddress) {
 }
 
 test('sign-in, a write and its socket event pass through a TLS proxy', async () => {
-  const proxy = await startTlsProxy(server);
   const clinic = await createClinic(server);
   const { id: scheduleId } = await clinic.addSchedule();
   const credentials = { email: clinic.owner.email, password: PASSWORD };
-  const { sessionToken } = (await postThroughProxy(proxy, '/auth/sign-in', credentials)).data;
+  const { sessionToken } = (await postThroughProxy('/auth/sign-in', credentials)).data;
 
-  const { url, agent } = proxy;
   const socket = io(url, { agent, transports: ['websocket'], auth: { sessionToken } });
   onTestFinished(() => void socket.close());
   const updates = [];
@@ -43,20 +43,21 @@ test('sign-in, a write and its socket event pass through a TLS proxy', async () 
   await socket.emitWithAck('room:join', { room: `schedule:${scheduleId}` });
 
   const headers = { Authorization: `Bearer ${sessionToken}` };
-  await postThroughProxy(proxy, `/clinics/${clinic.id}/schedules/${scheduleId}/pause`, {}, headers);
+  await postThroughProxy(`/clinics/${clinic.id}/schedules/${scheduleId}/pause`, {}, headers);
   await expect.poll(() => updates).toContainEqual({ scheduleId, version: 2 });
 });
 
 test('a mail link comes from PUBLIC_URL, whatever host the request names', async () => {
   const { email } = (await createClinic(server)).owner;
   const headers = { Host: 'other.example', 'X-Forwarded-Host': 'other.example' };
-  await postThroughProxy(await startTlsProxy(server), '/auth/password-reset', { email }, headers);
+  await postThroughProxy('/auth/password-reset', { email }, headers);
   expect(new URL((await server.waitForMail(email)).link).origin).toBe(PUBLIC_URL);
 });
 
 test("a client's own X-Forwarded-For does not escape a limit behind the proxy", async () => {
-  const postJson = postThroughProxy.bind(null, await startTlsProxy(server));
-  expect(await getCodeAfterLockout(postJson, '192.0.2.1', '192.0.2.2')).toBe('rate_limited');
+  expect(await getCodeAfterLockout(postThroughProxy, '192.0.2.1', '192.0.2.2')).toBe(
+    'rate_limited',
+  );
 });
 
 test.each([

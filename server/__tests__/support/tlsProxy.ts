@@ -4,11 +4,10 @@ import { request as createRequest } from 'node:http';
 import { Agent, createServer } from 'node:https';
 import { pipeline } from 'node:stream';
 import { promisify } from 'node:util';
-import { onTestFinished } from 'vitest';
 
 const OPENSSL_ARGUMENTS = 'req -x509 -newkey rsa:2048 -nodes -subj /CN=localhost -keyout -';
 
-/** Terminates TLS in front of `server` until the test ends. `agent` trusts the certificate. */
+/** Terminates TLS in front of `server`. `agent` trusts the certificate. */
 export async function startTlsProxy(server) {
   const { stdout: pem } = await promisify(execFile)('openssl', OPENSSL_ARGUMENTS.split(' '));
   const forwardRequest = ({ url, method, headers, socket }) =>
@@ -22,9 +21,12 @@ export async function startTlsProxy(server) {
     });
 
   const proxy = createServer({ key: pem, cert: pem }, (request, response) => {
-    request.pipe(forwardRequest(request)).on('response', (upstream) => {
-      upstream.pipe(response.writeHead(upstream.statusCode, upstream.headers));
-    });
+    request
+      .pipe(forwardRequest(request))
+      .on('error', () => response.destroy())
+      .on('response', (upstream) => {
+        upstream.pipe(response.writeHead(upstream.statusCode, upstream.headers));
+      });
   });
   proxy.on('upgrade', async (request, socket) => {
     const [{ headers }, upstream, head] = await once(forwardRequest(request).end(), 'upgrade');
@@ -35,10 +37,10 @@ export async function startTlsProxy(server) {
     pipeline(socket, upstream, () => undefined);
   });
   await once(proxy.listen(0, '127.0.0.1'), 'listening');
-  onTestFinished(() => proxy.close().closeAllConnections());
 
   return {
     url: `https://127.0.0.1:${proxy.address().port}`,
     agent: new Agent({ ca: pem, servername: 'localhost' }),
+    stop: () => proxy.close().closeAllConnections(),
   };
 }
