@@ -105,3 +105,19 @@ export function createScheduleDetail(appointments, scheduleFields = {}) {
 export function createPage(items) {
   return { items, nextCursor: null };
 }
+
+export function createNotification(sequence, fields = {}) {
+  return {
+    id: `notification-${sequence}`,
+    userId: 'user-1',
+    clinicId: CLINIC.id,
+    title: `Notification ${sequence}`,
+    body: 'Dr Anika Rao, Fri 8 Jan, 09:00–13:00',
+    kind: 'schedule_change',
+    refType: 'schedule',
+    refId: 'schedule-1',
+    read: false,
+    createdAt: new Date(Date.UTC(2027, 0, 8, 4, sequence)).toISOString(),
+    ...fields,
+  };
+}

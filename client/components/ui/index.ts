@@ -20,6 +20,7 @@ export * from './Sheet';
 export * from './Skeleton';
 export * from './Stack';
 export * from './StatTile';
+export * from './SwitchRow';
 export * from './Text';
 export * from './TextField';
 export * from './theme';

@@ -1,4 +1,6 @@
 import { createContext, use } from 'react';
+import type { CrashReporter } from '../crash/crashReporter';
+import type { PushService } from '../push/pushService';
 import type { RealtimeService } from '../realtime/realtimeService';
 
 /** What an entry point or a test hands to the app. */
@@ -6,6 +8,8 @@ export interface AppServices {
   /** The server's origin, without `/api`. */
   apiUrl: string;
   realtime: RealtimeService;
+  push: PushService;
+  crashReporter: CrashReporter | null;
 }
 
 export const ServicesContext = createContext<AppServices | null>(null);

@@ -6,6 +6,7 @@ import { Screen } from '@/components/layout';
 import { Avatar, Button, ListRow, RowGroup, Section, Text, type IconName } from '@/components/ui';
 import { ROLE_LABELS } from '@/features/auth/roleLabels';
 import { signOut } from '@/features/auth/services/auth.service';
+import { PushSwitch } from '@/features/notifications/components/PushSwitch';
 import { useAccount, useMembership } from '@/shared/session/membership';
 
 interface MenuItem {
@@ -71,6 +72,7 @@ export function MoreScreen(): ReactNode {
           />
         )}
       </RowGroup>
+      <PushSwitch userId={user.id} />
       <Section title="Clinic">
         <RowGroup>
           {MENU_ITEMS.filter(

@@ -3,8 +3,10 @@ import { Stack } from 'expo-router';
 import { StatusBar } from 'expo-status-bar';
 import type { ReactNode } from 'react';
 import { ToastHost, useColors } from '@/components/ui';
+import { useNotificationEffects } from '@/features/notifications/hooks/useNotificationEffects';
 import { useLiveClinicData } from '@/features/schedules/hooks/useLiveClinicData';
 import { queryClient } from '@/shared/api/queryClient';
+import { useCrashContext } from '@/shared/crash/useCrashContext';
 import { ClinicGate } from '../components/ClinicGate';
 import { useSessionEffects } from '../hooks/useSessionEffects';
 
@@ -12,6 +14,8 @@ import { useSessionEffects } from '../hooks/useSessionEffects';
 function AppEffects(): null {
   useSessionEffects();
   useLiveClinicData();
+  useNotificationEffects();
+  useCrashContext();
   return null;
 }
 

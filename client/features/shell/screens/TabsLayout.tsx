@@ -1,5 +1,6 @@
 import { Tabs } from 'expo-router/js-tabs';
 import type { ReactNode } from 'react';
+import { useUnreadCount } from '@/features/notifications/hooks/useNotifications';
 import { useSelectedMembership } from '@/shared/session/membership';
 import { useIsSignedIn } from '@/shared/session/sessionStore';
 import { ClinicGate } from '../components/ClinicGate';
@@ -12,11 +13,12 @@ const VISITOR_TABS: TabItem[] = [
 ];
 
 function useStaffTabs(): TabItem[] {
+  const unreadCount = useUnreadCount();
   if (!useSelectedMembership()) return [];
   return [
     { name: 'index', label: 'Today', icon: 'calendar' },
     { name: 'queue', label: 'Queue', icon: 'users' },
-    { name: 'notifications', label: 'Notifications', icon: 'bell' },
+    { name: 'notifications', label: 'Notifications', icon: 'bell', unreadCount },
     { name: 'more', label: 'More', icon: 'menu' },
   ];
 }

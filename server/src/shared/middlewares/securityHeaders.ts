@@ -10,7 +10,8 @@ export const securityHeaders = helmet({
       // react-native-web and expo-font create style elements at run time.
       styleSrc: ["'self'", "'unsafe-inline'"],
       imgSrc: ["'self'", 'data:'],
-      connectSrc: ["'self'", 'https://notify.bugsnag.com'],
+      // Bugsnag chooses between its two hosts by the API key's prefix.
+      connectSrc: ["'self'", 'https://notify.bugsnag.com', 'https://notify.bugsnag.smartbear.com'],
       objectSrc: ["'none'"],
       baseUri: ["'none'"],
       formAction: ["'self'"],

@@ -1,0 +1,1 @@
+export { JumpLinkScreen as default } from '@/features/notifications/screens/JumpLinkScreen';
