@@ -21,3 +21,8 @@ jest.mock('expo-secure-store', () => {
     deleteItemAsync: jest.fn(async (key) => void values.delete(key)),
   };
 });
+
+jest.mock('@react-native-community/datetimepicker', () => jest.fn(() => null));
+
+// expo-linking reads this to parse a link; jest-expo leaves it unset.
+require('expo-constants').default.executionEnvironment = 'bare';
