@@ -13,7 +13,7 @@ test('a reset whose automatic sign-in fails leads to Sign in, because its code i
   fireEvent.changeText(await screen.findByLabelText('New password'), 'a long password');
   fireEvent.press(screen.getByRole('button', { name: 'Save and sign in' }));
   expect(await screen.findByRole('button', { name: 'Forgot password' })).toBeOnTheScreen();
-  expect(confirmReset).toHaveBeenCalledWith({
+  expect(confirmReset.mock.lastCall?.[0]).toEqual({
     email: 'user+desk@clinic.example',
     code: 'ABCDE12345',
     password: 'a long password',

@@ -22,7 +22,7 @@ test('only an active doctor without an account is offered, and a receptionist ke
   fireEvent.press(screen.getByRole('radio', { name: 'Receptionist' }));
   fireEvent.press(screen.getByRole('button', { name: 'Send invitation' }));
   await waitFor(() =>
-    expect(invite).toHaveBeenCalledWith({
+    expect(invite.mock.lastCall?.[0]).toEqual({
       email: 'rita@clinic.example',
       role: 'receptionist',
       doctorId: null,
