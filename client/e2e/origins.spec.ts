@@ -7,7 +7,7 @@ import {
   getGroup,
   getSheet,
   openTab,
-  PASSWORD,
+  submitSignIn,
   test,
 } from './support';
 
@@ -29,9 +29,7 @@ async function expectWorkingDesk(page, clinic) {
     socket.on('framereceived', ({ payload }) => frames.push(payload)),
   );
   const schedulePath = `/schedules/${(await clinic.addSchedule()).id}`;
-  await getField(page, 'E-mail').fill(clinic.owner.email);
-  await getField(page, 'Password').fill(PASSWORD);
-  await getButton(page, 'Sign in').click();
+  await submitSignIn(page, clinic.owner.email);
   await openTab(page, 'Queue');
   await getButton(page, 'Walk-in').click();
   await getField(page, 'Name').fill(MARKUP_NAME);
