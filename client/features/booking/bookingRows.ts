@@ -15,6 +15,8 @@ export interface BookingFormValues {
   rows: BookingRowValues[];
 }
 
+export const ROW_FIELDS = ['name', 'phone', 'age', 'sex', 'note'] as const;
+
 export const EMPTY_ROW: BookingRowValues = {
   patient: null,
   name: '',

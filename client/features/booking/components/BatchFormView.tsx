@@ -1,34 +1,14 @@
 import { formatCount, isScheduleOpen, type Schedule } from '@turnwell/domain';
 import type { ReactNode } from 'react';
-import { useFormState } from 'react-hook-form';
 import { Screen } from '@/components/layout';
 import { Badge, Button, Notice, Section } from '@/components/ui';
 import { formatOccupancy } from '@/features/schedules/scheduleLabels';
-import type { BookingFormValues } from '../bookingRows';
 import type { BatchForm } from '../hooks/useBatchForm';
 import { formatScheduleTitle } from '../bookingLabels';
 import { BatchRows } from './BatchRows';
 import { BookingFooter } from './BookingFooter';
 import { ListImport } from './ListImport';
-
-const MAX_NAMED_ROWS = 8;
-
-/** Names the rows with a message, which may be scrolled out of view. */
-function RowErrorNotice(): ReactNode {
-  const { errors } = useFormState<BookingFormValues>();
-  const rowNumbers = Object.entries(errors.rows ?? {}).flatMap(([index, rowErrors]) =>
-    rowErrors ? Number(index) + 1 : [],
-  );
-  if (rowNumbers.length === 0) return null;
-  const namedRows = rowNumbers.slice(0, MAX_NAMED_ROWS).join(', ');
-  const otherCount = rowNumbers.length - MAX_NAMED_ROWS;
-  return (
-    <Notice
-      tone="warning"
-      message={`Check ${rowNumbers.length === 1 ? 'row' : 'rows'} ${namedRows}${otherCount > 0 ? ` and ${otherCount} more` : ''}`}
-    />
-  );
-}
+import { RowErrorNotice } from './RowErrorNotice';
 
 export function BatchFormView({
   schedule,
@@ -45,7 +25,7 @@ export function BatchFormView({
       isWide
       footer={
         <BookingFooter booking={booking}>
-          <RowErrorNotice />
+          <RowErrorNotice form={form} />
           <Button
             label="Save"
             variant="main"

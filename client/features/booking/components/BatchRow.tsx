@@ -1,5 +1,5 @@
 import { memo, type ReactNode } from 'react';
-import type { UseFormSetFocus } from 'react-hook-form';
+import { useFormContext } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
 import { FormNumberField, FormTextField } from '@/components/form';
 import { Button, Card, Row, Text, type TextFieldProps } from '@/components/ui';
@@ -15,7 +15,6 @@ interface BatchRowProps {
   index: number;
   isLocked: boolean;
   isRemovable: boolean;
-  setFocus: UseFormSetFocus<BookingFormValues>;
   onRemove: (index: number) => void;
   /** Enter was pressed in the row's last field. */
   onComplete: (index: number) => void;
@@ -26,12 +25,12 @@ export const BatchRow = memo(function BatchRow({
   index,
   isLocked,
   isRemovable,
-  setFocus,
   onRemove,
   onComplete,
 }: BatchRowProps): ReactNode {
   const path = `rows.${index}` as const;
-  const { patient, selectPatient, clearPatient } = useRowPatient(index, setFocus);
+  const { patient, selectPatient, clearPatient } = useRowPatient(index);
+  const { setFocus } = useFormContext<BookingFormValues>();
   const inputProps = {
     readOnly: isLocked,
     enterKeyHint: 'next',

@@ -4,6 +4,7 @@ import { useFieldArray } from 'react-hook-form';
 import { Button, Column, Text, useIsWide } from '@/components/ui';
 import { EMPTY_ROW, isRowEmpty } from '../bookingRows';
 import type { BookingForm } from '../hooks/useBookingForm';
+import { AutofillScope } from './AutofillScope';
 import { BatchRow } from './BatchRow';
 
 export function BatchRows({ form, isLocked }: { form: BookingForm; isLocked: boolean }): ReactNode {
@@ -42,15 +43,15 @@ export function BatchRows({ form, isLocked }: { form: BookingForm; isLocked: boo
   return (
     <Column>
       {fields.map(({ id }, index) => (
-        <BatchRow
-          key={id}
-          index={index}
-          isLocked={isLocked}
-          isRemovable={fields.length > 1}
-          setFocus={setFocus}
-          onRemove={removeRow}
-          onComplete={completeRow}
-        />
+        <AutofillScope key={id}>
+          <BatchRow
+            index={index}
+            isLocked={isLocked}
+            isRemovable={fields.length > 1}
+            onRemove={removeRow}
+            onComplete={completeRow}
+          />
+        </AutofillScope>
       ))}
       {fields.length < MAX_BATCH_ROWS ? (
         <Button

@@ -12,12 +12,14 @@ import {
   Row,
   Section,
   Text,
+  useConfirmation,
 } from '@/components/ui';
 import { TicketActions } from '@/features/tickets/components/TicketActions';
-import { formatScheduleTitle } from '../bookingLabels';
+import { formatScheduleTitle, getLeaveQuestion } from '../bookingLabels';
 import type { BatchForm } from '../hooks/useBatchForm';
 import type { BookingOutcome } from '../hooks/useBooking';
-import { AddSeatsButton, BookingFooter } from './BookingFooter';
+import { AddSeatsButton } from './AddSeatsButton';
+import { BookingFooter } from './BookingFooter';
 import { RejectedRows } from './RejectedRows';
 
 interface BatchSummaryViewProps {
@@ -58,6 +60,13 @@ export function BatchSummaryView({
   const closeSummary = (): void =>
     router.canGoBack() ? router.back() : router.replace(`/schedules/${schedule.id}`);
 
+  const { requestConfirmation, confirmationSheet } = useConfirmation();
+  const requestNextBatch = (): void => {
+    const question = getLeaveQuestion(booking, false);
+    if (question) requestConfirmation({ ...question, onConfirm: startNextBatch });
+    else startNextBatch();
+  };
+
   const footer = (
     <BookingFooter booking={booking}>
       <AddSeatsButton booking={booking} scheduleId={schedule.id} />
@@ -71,7 +80,7 @@ export function BatchSummaryView({
           variant={remainingCount > 0 ? 'primary' : 'secondary'}
           isFlexible
           isDisabled={booking.isLocked}
-          onPress={startNextBatch}
+          onPress={requestNextBatch}
         />
         <Button
           label="Done"
@@ -104,6 +113,7 @@ export function BatchSummaryView({
           ))}
         </Section>
       )}
+      {confirmationSheet}
     </Screen>
   );
 }

@@ -1,6 +1,5 @@
 import type { Appointment, Schedule } from '@turnwell/domain';
 import type { ReactNode } from 'react';
-import { DISCARD_QUESTION } from '@/components/form';
 import {
   Button,
   HeroCard,
@@ -13,9 +12,10 @@ import {
 import { brandColors } from '@/constants/colors';
 import { getAppointmentBadge } from '@/features/appointments/appointmentLabels';
 import { TicketActions } from '@/features/tickets/components/TicketActions';
-import { formatScheduleTitle, UNCONFIRMED_QUESTION } from '../bookingLabels';
+import { formatScheduleTitle, getLeaveQuestion } from '../bookingLabels';
 import type { Booking } from '../hooks/useBooking';
-import { AddSeatsButton, BookingFooter } from './BookingFooter';
+import { AddSeatsButton } from './AddSeatsButton';
+import { BookingFooter } from './BookingFooter';
 import { RejectedRows } from './RejectedRows';
 
 interface BookingSheetProps {
@@ -48,7 +48,7 @@ export function BookingSheet({
   title,
   booking,
   schedule,
-  hasUnsavedText,
+  hasUnsavedText = false,
   nextAction,
   onSave,
   onClose,
@@ -58,9 +58,8 @@ export function BookingSheet({
   const appointment = outcome?.created[0];
   const { requestConfirmation, confirmationSheet } = useConfirmation();
   const requestClose = (): void => {
-    if (isLocked) requestConfirmation({ ...UNCONFIRMED_QUESTION, onConfirm: onClose });
-    else if (hasUnsavedText && !outcome)
-      requestConfirmation({ ...DISCARD_QUESTION, onConfirm: onClose });
+    const question = getLeaveQuestion(booking, hasUnsavedText && !outcome);
+    if (question) requestConfirmation({ ...question, onConfirm: onClose });
     else onClose();
   };
 

@@ -2,7 +2,8 @@ import type { Schedule } from '@turnwell/domain';
 import type { ReactNode } from 'react';
 import { FormProvider, useFormState } from 'react-hook-form';
 import { FormTextField } from '@/components/form';
-import { Button } from '@/components/ui';
+import { Button, Notice } from '@/components/ui';
+import { useClinicToday } from '@/shared/session/membership';
 import { useBooking } from '../hooks/useBooking';
 import { useBookingForm, type BookingForm } from '../hooks/useBookingForm';
 import { useRowPatient } from '../hooks/useRowPatient';
@@ -12,7 +13,7 @@ import { PatientSearchField } from './PatientSearchField';
 import { ReturningPatient } from './ReturningPatient';
 
 function WalkInFields({ form, isLocked }: { form: BookingForm; isLocked: boolean }): ReactNode {
-  const { patient, selectPatient, clearPatient } = useRowPatient(0, form.setFocus);
+  const { patient, selectPatient, clearPatient } = useRowPatient(0);
   const inputProps = {
     readOnly: isLocked,
     enterKeyHint: 'done',
@@ -60,6 +61,7 @@ export function WalkInSheet({
   schedule: Schedule;
   onClose: () => void;
 }): ReactNode {
+  const today = useClinicToday();
   const booking = useBooking();
   const form = useBookingForm((rows) =>
     booking.bookRows(
@@ -84,6 +86,12 @@ export function WalkInSheet({
         onSave={form.submit}
         onClose={onClose}
       >
+        {schedule.date !== today && (
+          <Notice
+            tone="warning"
+            message="This schedule is not today’s. A walk-in is checked in now."
+          />
+        )}
         <WalkInFields form={form} isLocked={booking.isLocked} />
       </BookingSheet>
     </FormProvider>

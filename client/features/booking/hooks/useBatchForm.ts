@@ -1,7 +1,7 @@
 import { MAX_BATCH_ROWS, type Schedule } from '@turnwell/domain';
 import type { ListedPatient, PatientList } from '@turnwell/domain/patient-list';
 import { useState } from 'react';
-import { EMPTY_ROW, isRowEmpty, type BookingRowValues } from '../bookingRows';
+import { EMPTY_ROW, isRowEmpty, ROW_FIELDS } from '../bookingRows';
 import { useBooking, type Booking } from './useBooking';
 import { useBookingForm, type BookingForm } from './useBookingForm';
 
@@ -24,16 +24,23 @@ export function useBatchForm(schedule: Schedule): BatchForm {
   const [remainingPatients, setRemainingPatients] = useState<ListedPatient[]>([]);
   const form = useBookingForm((rows) => booking.bookRows(schedule, rows));
 
-  const fillRows = (keptRows: BookingRowValues[], patients: ListedPatient[]): void => {
-    const addedPatients = patients.slice(0, MAX_BATCH_ROWS - keptRows.length);
-    setRemainingPatients(patients.slice(addedPatients.length));
-    const rows = [...keptRows, ...addedPatients.map(({ values }) => ({ ...EMPTY_ROW, ...values }))];
+  const listFilledRows = (): ListedPatient[] =>
+    form.getValues('rows').flatMap((values, index) => {
+      const messages = ROW_FIELDS.map((field) => [
+        field,
+        form.getFieldState(`rows.${index}.${field}`).error?.message,
+      ]);
+      return isRowEmpty(values) ? [] : { values, problems: Object.fromEntries(messages) };
+    });
+
+  const replaceRows = (patients: ListedPatient[]): void => {
+    const shownPatients = patients.slice(0, MAX_BATCH_ROWS);
+    setRemainingPatients(patients.slice(MAX_BATCH_ROWS));
+    const rows = shownPatients.map(({ values }) => ({ ...EMPTY_ROW, ...values }));
     form.reset({ rows: rows.length > 0 ? rows : [EMPTY_ROW] }, { keepDefaultValues: true });
-    for (const [index, { problems }] of addedPatients.entries())
-      for (const [field, message] of Object.entries(problems))
-        form.setError(`rows.${keptRows.length + index}.${field as keyof typeof problems}`, {
-          message,
-        });
+    for (const [index, { problems }] of shownPatients.entries())
+      for (const field of ROW_FIELDS)
+        if (problems[field]) form.setError(`rows.${index}.${field}`, { message: problems[field] });
   };
 
   return {
@@ -42,12 +49,11 @@ export function useBatchForm(schedule: Schedule): BatchForm {
     listReport,
     remainingCount: remainingPatients.length,
     addList: ({ patients, notices }) => {
-      const filledRows = form.getValues('rows').filter((row) => !isRowEmpty(row));
-      fillRows(filledRows, [...remainingPatients, ...patients]);
+      replaceRows([...listFilledRows(), ...remainingPatients, ...patients]);
       setListReport({ patientCount: patients.length, notices });
     },
     startNextBatch: () => {
-      fillRows([], remainingPatients);
+      replaceRows(remainingPatients);
       setListReport(null);
       booking.clearOutcome();
     },

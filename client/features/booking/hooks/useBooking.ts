@@ -21,6 +21,8 @@ export interface BookingOutcome {
 
 export interface Booking {
   outcome: BookingOutcome | null;
+  /** The number of rows that were rejected as `schedule_full`. */
+  missingSeatCount: number;
   error: Error | null;
   isPending: boolean;
   /** The server may have saved the request, so only `retryRequest` is safe. */
@@ -44,7 +46,7 @@ function isPossiblySaved(error: Error, wasUnconfirmed: boolean): boolean {
   return wasUnconfirmed && !UNLOCKING_STATUSES.includes(status);
 }
 
-export function isSeatMissing({ code }: Rejection): boolean {
+function isSeatMissing({ code }: Rejection): boolean {
   return code === 'schedule_full';
 }
 
@@ -89,19 +91,16 @@ export function useBooking(): Booking {
     );
   };
 
+  const overflowRows = outcome?.rejected.filter(isSeatMissing).map(({ row }) => row) ?? [];
   return {
     outcome,
+    missingSeatCount: overflowRows.length,
     error,
     isPending,
     isUnconfirmed,
     isLocked: isPending || isUnconfirmed,
     bookRows: (schedule, rows) => startRequest({ schedule, rows }),
-    addSeats: (schedule, capacity) =>
-      void startRequest({
-        schedule,
-        capacity,
-        rows: outcome?.rejected.filter(isSeatMissing).map(({ row }) => row) ?? [],
-      }),
+    addSeats: (schedule, capacity) => void startRequest({ schedule, capacity, rows: overflowRows }),
     retryRequest: () => {
       if (unsettledRequest.current) mutate(unsettledRequest.current);
     },

@@ -1,5 +1,5 @@
 import type { PatientMatch } from '@turnwell/domain';
-import { useController, type UseFormSetFocus } from 'react-hook-form';
+import { useController, useFormContext } from 'react-hook-form';
 import type { BookingFormValues } from '../bookingRows';
 
 interface RowPatient {
@@ -9,16 +9,15 @@ interface RowPatient {
 }
 
 /** The returning patient of a form row. A change replaces the focused control, so it moves the focus. */
-export function useRowPatient(
-  rowIndex: number,
-  setFocus: UseFormSetFocus<BookingFormValues>,
-): RowPatient {
+export function useRowPatient(rowIndex: number): RowPatient {
+  const { setFocus, clearErrors } = useFormContext<BookingFormValues>();
   const name = `rows.${rowIndex}.patient` as const;
   const { value, onChange } = useController<BookingFormValues, typeof name>({ name }).field;
   return {
     patient: value,
     selectPatient: (patient) => {
       onChange(patient);
+      clearErrors(`rows.${rowIndex}`);
       setFocus(`rows.${rowIndex}.note`);
     },
     clearPatient: () => {

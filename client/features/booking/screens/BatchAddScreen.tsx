@@ -3,9 +3,9 @@ import { useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
 import { FormProvider, useFormState } from 'react-hook-form';
 import { useDiscardGuard } from '@/components/form';
-import { getVisibleData, QueryFallback, Screen } from '@/components/layout';
+import { QueryScreen } from '@/components/layout';
 import { useScheduleDetail } from '@/features/schedules/hooks/useSchedules';
-import { UNCONFIRMED_QUESTION } from '../bookingLabels';
+import { getLeaveQuestion } from '../bookingLabels';
 import { BatchFormView } from '../components/BatchFormView';
 import { BatchSummaryView } from '../components/BatchSummaryView';
 import { useBatchForm, type BatchForm } from '../hooks/useBatchForm';
@@ -13,10 +13,8 @@ import { useBatchForm, type BatchForm } from '../hooks/useBatchForm';
 /** A component of its own, so that the first keystroke does not render the whole form. */
 function BatchGuard({ batch: { booking, remainingCount } }: { batch: BatchForm }): ReactNode {
   const { isDirty } = useFormState();
-  return useDiscardGuard(
-    booking.isLocked || remainingCount > 0 || (isDirty && !booking.outcome),
-    booking.isLocked ? UNCONFIRMED_QUESTION : undefined,
-  );
+  const question = getLeaveQuestion(booking, remainingCount > 0 || (isDirty && !booking.outcome));
+  return useDiscardGuard(question !== undefined, question);
 }
 
 function BatchAdd({ schedule }: { schedule: Schedule }): ReactNode {
@@ -36,13 +34,9 @@ function BatchAdd({ schedule }: { schedule: Schedule }): ReactNode {
 
 export function BatchAddScreen(): ReactNode {
   const { scheduleId } = useLocalSearchParams<{ scheduleId: string }>();
-  const query = useScheduleDetail(scheduleId);
-  const schedule = getVisibleData(query)?.schedule;
-  return schedule ? (
-    <BatchAdd key={schedule.id} schedule={schedule} />
-  ) : (
-    <Screen title="Add appointments">
-      <QueryFallback query={query} />
-    </Screen>
+  return (
+    <QueryScreen title="Add appointments" query={useScheduleDetail(scheduleId)}>
+      {({ schedule }) => <BatchAdd key={schedule.id} schedule={schedule} />}
+    </QueryScreen>
   );
 }

@@ -1,9 +1,9 @@
 import { useQuery } from '@tanstack/react-query';
-import { formatCount } from '@turnwell/domain';
+import { formatCount, type PatientDetail } from '@turnwell/domain';
 import { useLocalSearchParams } from 'expo-router';
 import { useState, type ReactNode } from 'react';
-import { getVisibleData, QueryFallback, Screen } from '@/components/layout';
-import { Avatar, Button, ListRow, Section } from '@/components/ui';
+import { QueryScreen, Screen } from '@/components/layout';
+import { Button, CardHeader, Section } from '@/components/ui';
 import { PatientCard } from '@/features/appointments/components/PatientCard';
 import { BookAgainSheet } from '@/features/booking/components/BookAgainSheet';
 import { getQueueDataKey } from '@/shared/api/queryClient';
@@ -12,23 +12,9 @@ import { EraseButton } from '../components/EraseButton';
 import { VisitHistory } from '../components/VisitHistory';
 import { fetchPatient } from '../services/patient.service';
 
-export function PatientDetailScreen(): ReactNode {
-  const { clinicId } = useMembership();
+function LoadedPatient({ patient }: { patient: PatientDetail }): ReactNode {
   const canErase = useHasPermission('manageClinic');
-  const { patientId } = useLocalSearchParams<{ patientId: string }>();
   const [isBooking, setIsBooking] = useState(false);
-  const query = useQuery({
-    queryKey: getQueueDataKey(clinicId, 'patient', patientId),
-    queryFn: () => fetchPatient(clinicId, patientId),
-  });
-  const patient = getVisibleData(query);
-  if (!patient)
-    return (
-      <Screen title="Patient">
-        <QueryFallback query={query} />
-      </Screen>
-    );
-
   return (
     <Screen
       title="Patient"
@@ -42,11 +28,7 @@ export function PatientDetailScreen(): ReactNode {
         />
       }
     >
-      <ListRow
-        title={patient.name}
-        subtitle={formatCount(patient.visits.length, 'appointment')}
-        leading={<Avatar name={patient.name} />}
-      />
+      <CardHeader name={patient.name} detail={formatCount(patient.visits.length, 'appointment')} />
       <PatientCard patient={patient} />
       <Section title="Visit history">
         <VisitHistory visits={patient.visits} />
@@ -54,5 +36,19 @@ export function PatientDetailScreen(): ReactNode {
       {canErase && <EraseButton patient={patient} />}
       {isBooking && <BookAgainSheet patient={patient} onClose={() => setIsBooking(false)} />}
     </Screen>
+  );
+}
+
+export function PatientDetailScreen(): ReactNode {
+  const { clinicId } = useMembership();
+  const { patientId } = useLocalSearchParams<{ patientId: string }>();
+  const query = useQuery({
+    queryKey: getQueueDataKey(clinicId, 'patient', patientId),
+    queryFn: () => fetchPatient(clinicId, patientId),
+  });
+  return (
+    <QueryScreen title="Patient" query={query}>
+      {(patient) => <LoadedPatient patient={patient} />}
+    </QueryScreen>
   );
 }
