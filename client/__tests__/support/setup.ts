@@ -26,3 +26,8 @@ jest.mock('@react-native-community/datetimepicker', () => jest.fn(() => null));
 
 // expo-linking reads this to parse a link; jest-expo leaves it unset.
 require('expo-constants').default.executionEnvironment = 'bare';
+
+jest.mock('expo-audio', () => {
+  const player = { play: jest.fn(), seekTo: jest.fn(async () => {}) };
+  return { useAudioPlayer: jest.fn(() => player), setAudioModeAsync: jest.fn(async () => {}) };
+});

@@ -1,7 +1,8 @@
-import { formatDate, formatWindow, type Appointment, type Schedule } from '@turnwell/domain';
+import type { Appointment, Schedule } from '@turnwell/domain';
 import type { ReactNode } from 'react';
 import { QueryView } from '@/components/layout';
 import { Column, RowGroup, Section, Text } from '@/components/ui';
+import { formatScheduleTime } from '@/features/schedules/scheduleLabels';
 import { useLinkSettings } from '../hooks/useLinkSettings';
 import { buildTicketMessage, type ScheduleChange } from '../ticketMessage';
 import { PatientContactRow } from './PatientContactRow';
@@ -26,7 +27,7 @@ export function TellPatientsList({ change, groups }: TellPatientsListProps): Rea
               <Column key={schedule.id}>
                 <Text variant="smallStrong">
                   {change === 'moved' && 'Moved to '}
-                  {schedule.doctorName} · {formatDate(schedule.date)}, {formatWindow(schedule)}
+                  {schedule.doctorName} · {formatScheduleTime(schedule)}
                 </Text>
                 <RowGroup>
                   {appointments.map((appointment) => (

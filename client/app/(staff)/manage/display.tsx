@@ -1,0 +1,1 @@
+export { DisplayLinkScreen as default } from '@/features/board/screens/DisplayLinkScreen';

@@ -1,0 +1,6 @@
+import { useWindowDimensions } from 'react-native';
+import { getScreenScale, type ScreenScale } from '../boardLayout';
+
+export function useScreenScale(): ScreenScale {
+  return getScreenScale(useWindowDimensions());
+}

@@ -1,0 +1,58 @@
+import { formatWindow, isScheduleOpen, type Ticket } from '@turnwell/domain';
+import type { ReactNode } from 'react';
+import { Badge, Column, HeroCard, Row, Text } from '@/components/ui';
+import { brandColors } from '@/constants/colors';
+import { describeStatus } from '@/features/board/boardText';
+import { SCHEDULE_STATUS_BADGES } from '@/features/schedules/scheduleLabels';
+import { formatLocalizedDate, formatRoom } from '@/shared/i18n/format';
+import { useLocale } from '@/shared/i18n/LocaleView';
+
+export function TicketHero({ ticket: { token, board } }: { ticket: Ticket }): ReactNode {
+  const { t, language } = useLocale();
+  const { schedule } = board;
+  return (
+    <HeroCard
+      label={t('ticket.yourToken')}
+      note={schedule ? formatLocalizedDate(schedule.date, language) : undefined}
+    >
+      <Row justify="space-between" isWrapping>
+        <Text variant="hero" color={brandColors.onNavy} maxFontSizeMultiplier={1.3}>
+          {token}
+        </Text>
+        {schedule && isScheduleOpen(schedule.status) && (
+          <Column role="group" aria-label={t('board.nowServing')} gap="none" align="flex-end">
+            <Text variant="small" color={brandColors.onNavySecondary}>
+              {t('board.nowServing')}
+            </Text>
+            <Text variant="title" color={brandColors.coral}>
+              {board.nowServingToken ?? '–'}
+            </Text>
+          </Column>
+        )}
+      </Row>
+      <Row>
+        <Text variant="heading" color={brandColors.onNavy}>
+          {board.doctorName}
+        </Text>
+      </Row>
+      {schedule && (
+        <Row justify="space-between" isWrapping>
+          <Row gap="md" isWrapping style={{ flexShrink: 1 }}>
+            {board.room ? (
+              <Text variant="smallStrong" color={brandColors.onNavy}>
+                {formatRoom(board.room, language)}
+              </Text>
+            ) : null}
+            <Text variant="small" color={brandColors.onNavySecondary}>
+              {formatWindow(schedule)}
+            </Text>
+          </Row>
+          <Badge
+            label={describeStatus(schedule, board).label}
+            tone={SCHEDULE_STATUS_BADGES[schedule.status].tone}
+          />
+        </Row>
+      )}
+    </HeroCard>
+  );
+}
