@@ -68,7 +68,8 @@ export async function startPostgresCluster(settings = {}) {
       'select pid from pg_stat_activity where pid <> pg_backend_pid()',
     );
     for (const { pid } of rows) freezeProcess(pid);
-    await client.end();
+    // Not awaited: the stopped postmaster can still hold its copy of this socket open.
+    void client.end();
   }
 
   function resume() {
