@@ -38,8 +38,11 @@ test(`${KILL_COUNT} SIGKILLs during writes lose nothing and repeat nothing`, asy
   const { servers } = deployment;
   const workloads = [];
   const boardDelaysMs = [];
+  // A kill counts only if it left a write without its response.
+  const countInterruptingKills = () =>
+    workloads.filter(({ failures }) => failures.length > 0).length;
 
-  for (let round = 0; round < KILL_COUNT; round++) {
+  for (let round = 0; round < 10 * KILL_COUNT && countInterruptingKills() < KILL_COUNT; round++) {
     const killedIndex = round % 2;
     const clinic = await createWorkloadClinic(deployment);
     const boards = openBoards([servers[1 - killedIndex]], clinic);
@@ -55,9 +58,8 @@ test(`${KILL_COUNT} SIGKILLs during writes lose nothing and repeat nothing`, asy
   }
 
   for (const workload of workloads) await expectDatabaseToMatch(deployment, workload);
-  const interruptedRoundCount = workloads.filter(({ failures }) => failures.length > 0).length;
-  expect(interruptedRoundCount).toBeGreaterThan(0);
-  reportFigures({ interruptedRoundCount, ...sumWorkloadCounts(workloads) });
+  expect(countInterruptingKills()).toBe(KILL_COUNT);
+  reportFigures({ killCount: workloads.length, ...sumWorkloadCounts(workloads) });
   checkDeadline('Boards current after a kill', boardDelaysMs, 5000);
 });
 
