@@ -29,6 +29,7 @@ export const PATHS = {
   doctors: '/clinics/:clinicId/doctors',
   doctor: '/clinics/:clinicId/doctors/:id',
   absence: '/clinics/:clinicId/doctors/:id/absence',
+  cancellations: '/clinics/:clinicId/doctors/:id/cancellations',
   staff: '/clinics/:clinicId/staff',
   staffMember: '/clinics/:clinicId/staff/:id',
   invitationResend: '/clinics/:clinicId/staff/:id/resend-invitation',

@@ -70,6 +70,7 @@ function listManagementRows({ doctorId, unusedDoctorId, staffId, invitationId })
     ['DELETE /doctors/:id', 'owner', { id: unusedDoctorId }],
     ['GET /doctors/:id/absence', 'owner', { id: doctorId, query: RANGE }],
     ['POST /doctors/:id/absence', 'owner', { id: doctorId, body: absence }],
+    ['GET /doctors/:id/cancellations', 'owner', { id: doctorId, query: RANGE }],
     ['GET /staff', 'owner', { query: PAGE }],
     ['POST /staff', 'owner', { body: { email: 'new@clinic.example', ...role }, status: 201 }],
     ['PATCH /staff/:id', 'owner', { id: staffId, body: role }],

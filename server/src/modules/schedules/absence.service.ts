@@ -7,7 +7,7 @@ import {
 } from '@turnwell/domain';
 import type { AbsenceInput, DateRange } from '@turnwell/domain/inputs';
 import { changeScheduleStatus } from '@turnwell/domain/queue';
-import { sql } from 'drizzle-orm';
+import { sql, type SQL } from 'drizzle-orm';
 import { APPOINTMENT_COLUMNS, IS_APPOINTMENT_OPEN } from '../../models/appointment.sql';
 import { IS_SCHEDULE_OPEN } from '../../models/schedule.sql';
 import type { ClinicScope } from '../../shared/context';
@@ -17,15 +17,16 @@ import { readAppointments } from '../queue/queue.reader';
 import { runScheduleTransaction } from '../queue/queue.transaction';
 import { readSchedules, readSchedulesById } from './schedule.reader';
 
-async function listOpenSchedules(
+async function listDoctorSchedules(
   { db, member }: ClinicScope,
   doctorId: string,
   { fromDate, toDate }: DateRange,
+  statusCondition: SQL,
 ): Promise<Schedule[]> {
   await getDoctor(db, member.clinicId, doctorId);
   return readSchedules(
     db,
-    sql`s.doctor_id = ${doctorId} and s.date between ${fromDate} and ${toDate} and ${IS_SCHEDULE_OPEN}`,
+    sql`s.doctor_id = ${doctorId} and s.date between ${fromDate} and ${toDate} and ${statusCondition}`,
   );
 }
 
@@ -39,18 +40,41 @@ function toAbsence(schedules: Schedule[], appointments: Appointment[]): Absence 
   };
 }
 
+async function readAbsence(
+  { db }: ClinicScope,
+  schedules: Schedule[],
+  appointmentCondition: SQL,
+): Promise<Absence> {
+  const appointments = await runQuery<Appointment>(
+    db,
+    sql`select ${APPOINTMENT_COLUMNS} from appointments a
+      where a.schedule_id = any(${sql.param(schedules.map(({ id }) => id))}) and ${appointmentCondition}`,
+  );
+  return toAbsence(schedules, appointments);
+}
+
 export async function previewAbsence(
   scope: ClinicScope,
   doctorId: string,
   range: DateRange,
 ): Promise<Absence> {
-  const schedules = await listOpenSchedules(scope, doctorId, range);
-  const appointments = await runQuery<Appointment>(
-    scope.db,
-    sql`select ${APPOINTMENT_COLUMNS} from appointments a
-      where a.schedule_id = any(${sql.param(schedules.map(({ id }) => id))}) and ${IS_APPOINTMENT_OPEN}`,
+  const schedules = await listDoctorSchedules(scope, doctorId, range, IS_SCHEDULE_OPEN);
+  return readAbsence(scope, schedules, IS_APPOINTMENT_OPEN);
+}
+
+/** The doctor's cancelled schedules in `range`, each with the appointments that its cancellation closed. */
+export async function listCancellations(
+  scope: ClinicScope,
+  doctorId: string,
+  range: DateRange,
+): Promise<Absence> {
+  const schedules = await listDoctorSchedules(scope, doctorId, range, sql`s.status = 'cancelled'`);
+  return readAbsence(
+    scope,
+    schedules,
+    sql`exists (select from appointment_events e
+      where e.appointment_id = a.id and e.action = 'schedule_cancel')`,
   );
-  return toAbsence(schedules, appointments);
 }
 
 /** Cancels the doctor's open schedules in the range, and returns them with the appointments it cancelled. */
@@ -59,7 +83,8 @@ export async function recordAbsence(
   doctorId: string,
   input: AbsenceInput,
 ): Promise<Absence> {
-  const scheduleIds = (await listOpenSchedules(scope, doctorId, input)).map(({ id }) => id);
+  const schedules = await listDoctorSchedules(scope, doctorId, input, IS_SCHEDULE_OPEN);
+  const scheduleIds = schedules.map(({ id }) => id);
   return runScheduleTransaction(scope, { scheduleIds }, async (transaction) => {
     const { db, now, queues } = transaction;
     const changes = queues

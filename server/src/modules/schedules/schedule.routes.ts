@@ -9,7 +9,7 @@ import {
 } from '@turnwell/domain/inputs';
 import { matchedData } from 'express-validator';
 import { defineClinicRoute } from '../../shared/http/route';
-import { previewAbsence, recordAbsence } from './absence.service';
+import { listCancellations, previewAbsence, recordAbsence } from './absence.service';
 import { listSchedules } from './schedule.reader';
 import { createSchedule, deleteSchedule, updateSchedule } from './schedule.service';
 import { scheduleListValidation } from './schedule.validation';
@@ -75,5 +75,12 @@ export const scheduleRoutes = [
     permission: 'manageClinic',
     controller: (scope, { params, body }) =>
       recordAbsence(scope, params.id, parseInput(absenceSchema, body)),
+  }),
+  defineClinicRoute({
+    method: 'get',
+    path: '/doctors/:id/cancellations',
+    permission: 'manageClinic',
+    controller: (scope, { params, query }) =>
+      listCancellations(scope, params.id, parseInput(dateRangeSchema, query)),
   }),
 ];

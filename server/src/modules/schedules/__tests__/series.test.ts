@@ -104,3 +104,17 @@ test('an absence previews, then cancels, the schedules and patients in its range
   ]);
   expect((await listTitles())[0]).toBe('2 schedules cancelled');
 });
+
+test('cancellations list the patients that an absence cancelled, not those who had cancelled before', async () => {
+  const { created } = (await sendSeries()).data;
+  const [withdrawn, affected] = await clinic.addAppointments(created[1], 2);
+  await owner.post(`/appointments/${withdrawn.id}/status`, { status: 'cancelled' });
+  const { date } = created[1];
+  const doctorPath = `/doctors/${clinic.doctor.id}`;
+  await owner.post(`${doctorPath}/absence`, { fromDate: date, toDate: date, reason: 'Conference' });
+
+  const query = new URLSearchParams({ fromDate: created[0].date, toDate: created[2].date });
+  expect((await owner.get(`${doctorPath}/cancellations?${query}`)).schedules).toMatchObject([
+    { schedule: { id: created[1].id }, appointments: [{ id: affected.id }] },
+  ]);
+});
