@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { FormProvider, useFormState, type FieldValues } from 'react-hook-form';
+import { FormProvider, useFormState, type FieldError, type FieldValues } from 'react-hook-form';
 import { Screen, type ScreenProps } from '@/components/layout';
 import { Button, Notice, Sheet, useConfirmation, type SheetProps } from '@/components/ui';
 import { useIsOnline } from '@/shared/connection/connectionStore';
@@ -34,6 +34,14 @@ export function FormFooter<Values extends FieldValues, Input>({
   );
 }
 
+/** A choice or a date takes no focus, so its error does not scroll into view. */
+function UnfocusableFieldError(): ReactNode {
+  const { root, ...fieldErrors } = useFormState().errors;
+  const [firstError] = Object.values(fieldErrors) as (FieldError | undefined)[];
+  if (!firstError?.message || firstError.ref?.focus) return null;
+  return <Notice tone="danger" message="Not saved. Scroll the form to see why." />;
+}
+
 /** The guard is off during and after a save, so that `save` can navigate away. */
 function DiscardGuard(): ReactNode {
   const { isDirty, isSubmitting, isSubmitSuccessful } = useFormState();
@@ -52,6 +60,7 @@ export function FormScreen<Values extends FieldValues, Input>({
         {...props}
         footer={
           <>
+            <UnfocusableFieldError />
             <FormFooter {...props} />
             {footer}
           </>
