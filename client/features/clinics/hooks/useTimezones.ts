@@ -6,6 +6,6 @@ export function useTimezones(): UseQueryResult<TimezoneOption[]> {
   return useQuery({
     queryKey: ['timezones'],
     queryFn: async () => (await import('@vvo/tzdb')).rawTimeZones.map(toTimezoneOption),
-    staleTime: 'static',
+    staleTime: Infinity,
   });
 }

@@ -3,9 +3,10 @@ import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { FormScreen, useServerForm } from '@/components/form';
 import { goToTab, QueryScreen, Screen } from '@/components/layout';
-import { Button, EmptyState } from '@/components/ui';
+import { Button, EmptyState, Notice } from '@/components/ui';
 import { signOut } from '@/features/auth/services/auth.service';
 import { useAccount } from '@/shared/session/membership';
+import { useSessionStore } from '@/shared/session/sessionStore';
 import { ClinicFields } from '../components/ClinicFields';
 import { useTimezones } from '../hooks/useTimezones';
 import { createClinic } from '../services/clinic.service';
@@ -22,6 +23,7 @@ function CreateClinicForm({
   isFirstClinic,
   timezone,
 }: CreateClinicProps & { timezone: string }): ReactNode {
+  const accessNotice = useSessionStore((state) => state.accessNotice);
   const form = useServerForm({
     schema: clinicSchema,
     defaultValues: { name: '', area: '', timezone, isPublic: undefined, language: 'en' },
@@ -39,6 +41,7 @@ function CreateClinicForm({
       isTab={isFirstClinic}
       submitLabel="Create clinic"
     >
+      {accessNotice ? <Notice tone="warning" message={accessNotice} /> : null}
       <ClinicFields />
       {isFirstClinic && (
         <Button label="Sign out" icon="log-out" variant="ghost" onPress={signOut} />

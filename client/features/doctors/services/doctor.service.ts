@@ -1,5 +1,6 @@
-import type { Account, Doctor, StaffMember } from '@turnwell/domain';
+import type { Account, Doctor } from '@turnwell/domain';
 import type { DoctorInput } from '@turnwell/domain/inputs';
+import { assignRole, fetchStaff } from '@/features/staff/services/staff.service';
 import { fetchAllPages, sendRequest } from '@/shared/api/client';
 import { ApiError } from '@/shared/api/errors';
 import { PATHS } from '@/shared/api/paths';
@@ -34,12 +35,8 @@ export async function deleteDoctor({ clinicId, id }: Doctor): Promise<void> {
 /** Sets `doctorId` on the signed-in owner's own staff row. */
 export async function linkOwnDoctor(clinicId: string, doctorId: string | null): Promise<void> {
   const ownUserId = queryClient.getQueryData<Account>(ACCOUNT_KEY)?.user.id;
-  const staff = await fetchAllPages<StaffMember>(PATHS.staff, { pathParams: { clinicId } });
-  const ownMember = staff.find(({ userId }) => userId === ownUserId);
+  const ownMember = (await fetchStaff(clinicId)).find(({ userId }) => userId === ownUserId);
   if (!ownMember) throw new ApiError('not_a_member', null);
-  await sendRequest('PATCH', PATHS.staffMember, {
-    pathParams: { clinicId, id: ownMember.id },
-    body: { doctorId },
-  });
+  await assignRole(ownMember, { role: ownMember.role, doctorId });
   await refreshQueries(ACCOUNT_KEY);
 }

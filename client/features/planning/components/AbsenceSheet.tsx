@@ -1,4 +1,4 @@
-import { formatDate, type Absence } from '@turnwell/domain';
+import { formatDate, type Absence, type Doctor } from '@turnwell/domain';
 import { absenceSchema, type DateRange } from '@turnwell/domain/inputs';
 import type { ReactNode } from 'react';
 import { FormSheet, FormTextField, useServerForm } from '@/components/form';
@@ -8,15 +8,15 @@ import { describeAbsence } from '../absenceLabels';
 import { recordAbsence } from '../services/planning.service';
 
 interface AbsenceSheetProps {
-  doctorId: string;
+  doctor: Doctor;
   range: DateRange;
   preview: Absence;
-  onRecorded: (absence: Absence) => void;
+  onRecorded: () => void;
   onClose: () => void;
 }
 
 export function AbsenceSheet({
-  doctorId,
+  doctor,
   range,
   preview,
   onRecorded,
@@ -26,13 +26,13 @@ export function AbsenceSheet({
   const form = useServerForm({
     schema: absenceSchema,
     defaultValues: { ...range, reason: '' },
-    save: async (input) => onRecorded(await recordAbsence(clinicId, doctorId, input)),
+    save: (input) => recordAbsence(clinicId, doctor.id, input).then(onRecorded),
   });
   return (
     <FormSheet
       form={form}
       title="Cancel these schedules?"
-      subtitle={`${formatDate(range.fromDate)} to ${formatDate(range.toDate)}`}
+      subtitle={`${formatDate(range.fromDate)} to ${formatDate(range.toDate)} · ${doctor.displayName}`}
       submitLabel="Cancel schedules"
       isDestructive
       onClose={onClose}

@@ -20,6 +20,10 @@ export function DeleteScheduleSheet({ schedule, onClose }: DeleteScheduleSheetPr
     mutationFn: () => deleteSchedules(schedule, scope),
     onSuccess: reportOutcome,
   });
+  const selectScope = (selected: SeriesScope): void => {
+    if (deletion.isError) deletion.reset();
+    setScope(selected);
+  };
   if (outcomeSheet) return outcomeSheet;
 
   return (
@@ -41,7 +45,7 @@ export function DeleteScheduleSheet({ schedule, onClose }: DeleteScheduleSheetPr
       }
     >
       {schedule.seriesId && (
-        <RadioCards label="Delete" choices={SCOPE_CHOICES} value={scope} onChange={setScope} />
+        <RadioCards label="Delete" choices={SCOPE_CHOICES} value={scope} onChange={selectScope} />
       )}
       <Text>
         This cannot be undone. A schedule with appointments is kept; open it to cancel it instead.

@@ -2,12 +2,12 @@ import { isOvernight } from '@turnwell/domain';
 import type { ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
 import { FormDateTimeField, FormNumberField } from '@/components/form';
-import { Card, Notice, Row } from '@/components/ui';
+import { Notice, Row } from '@/components/ui';
 
 export function WindowFields(): ReactNode {
   const [startTime, endTime] = useWatch({ name: ['startTime', 'endTime'] });
   return (
-    <Card>
+    <>
       <Row align="flex-start">
         <FormDateTimeField name="startTime" label="Start" mode="time" isFlexible />
         <FormDateTimeField name="endTime" label="End" mode="time" isFlexible />
@@ -16,6 +16,6 @@ export function WindowFields(): ReactNode {
         <Notice icon="moon" message={`Ends at ${endTime} the next day.`} />
       )}
       <FormNumberField name="capacity" label="Capacity" hint="How many patients can be booked." />
-    </Card>
+    </>
   );
 }

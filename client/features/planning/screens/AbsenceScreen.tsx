@@ -1,5 +1,6 @@
-import { formatCount, type Absence, type Doctor } from '@turnwell/domain';
+import { formatCount, type Doctor } from '@turnwell/domain';
 import { dateRangeSchema } from '@turnwell/domain/inputs';
+import { router } from 'expo-router';
 import { useState, type ReactNode } from 'react';
 import { getVisibleData, QueryScreen, QueryView, Screen } from '@/components/layout';
 import { Button, Card, Chips, DateTimeField, Field, Text } from '@/components/ui';
@@ -9,17 +10,11 @@ import { NoDoctorScreen } from '@/features/doctors/screens/NoDoctorScreen';
 import { useClinicToday } from '@/shared/session/membership';
 import { AbsencePreview } from '../components/AbsencePreview';
 import { AbsenceSheet } from '../components/AbsenceSheet';
-import { useAbsencePreview } from '../hooks/useAbsencePreview';
-import { AbsenceOutcomeScreen } from './AbsenceOutcomeScreen';
+import { useAbsencePreview } from '../hooks/useAbsence';
 
 const TITLE = 'Doctor away';
 
-interface AbsenceFormProps {
-  doctors: Doctor[];
-  onRecorded: (absence: Absence) => void;
-}
-
-function AbsenceForm({ doctors, onRecorded }: AbsenceFormProps): ReactNode {
+function AbsenceForm({ doctors }: { doctors: Doctor[] }): ReactNode {
   const [doctorId, setDoctorId] = useState(findDefaultDoctorId(doctors));
   const [fromDate, setFromDate] = useState(useClinicToday());
   // `toDate` follows `fromDate` until the user sets it.
@@ -31,6 +26,9 @@ function AbsenceForm({ doctors, onRecorded }: AbsenceFormProps): ReactNode {
   const previewQuery = useAbsencePreview(doctorId, range);
   const preview = getVisibleData(previewQuery);
   const scheduleCount = preview?.schedules.length ?? 0;
+  const doctor = doctors.find(({ id }) => id === doctorId);
+  const openCancellations = (): void =>
+    router.replace({ pathname: '/manage/cancellations', params: { doctorId, fromDate, toDate } });
 
   return (
     <Screen
@@ -71,17 +69,24 @@ function AbsenceForm({ doctors, onRecorded }: AbsenceFormProps): ReactNode {
           onChange={setToDate}
         />
       </Card>
-      {doctorId && range ? (
+      {doctor && range ? (
         <QueryView query={previewQuery}>
           {(absence) => (
             <>
               <AbsencePreview absence={absence} />
+              {scheduleCount === 0 && (
+                <Button
+                  label="Already cancelled? Tell patients"
+                  variant="ghost"
+                  onPress={openCancellations}
+                />
+              )}
               {isConfirming && (
                 <AbsenceSheet
-                  doctorId={doctorId}
+                  doctor={doctor}
                   range={range}
                   preview={absence}
-                  onRecorded={onRecorded}
+                  onRecorded={openCancellations}
                   onClose={() => setIsConfirming(false)}
                 />
               )}
@@ -98,17 +103,10 @@ function AbsenceForm({ doctors, onRecorded }: AbsenceFormProps): ReactNode {
 }
 
 export function AbsenceScreen(): ReactNode {
-  const doctorsQuery = useDoctors();
-  const [recordedAbsence, setRecordedAbsence] = useState<Absence>();
-  if (recordedAbsence) return <AbsenceOutcomeScreen absence={recordedAbsence} />;
   return (
-    <QueryScreen title={TITLE} query={doctorsQuery}>
+    <QueryScreen title={TITLE} query={useDoctors()}>
       {(doctors) =>
-        doctors.length === 0 ? (
-          <NoDoctorScreen title={TITLE} />
-        ) : (
-          <AbsenceForm doctors={doctors} onRecorded={setRecordedAbsence} />
-        )
+        doctors.length === 0 ? <NoDoctorScreen title={TITLE} /> : <AbsenceForm doctors={doctors} />
       }
     </QueryScreen>
   );

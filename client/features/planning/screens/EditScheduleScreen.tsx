@@ -49,7 +49,7 @@ function EditScheduleForm({ schedule }: { schedule: Schedule }): ReactNode {
         {schedule.seriesId && (
           <FormChoiceField
             name="scope"
-            label="Repeats weekly. Change"
+            label="Apply to"
             hint={
               isSingle ? undefined : 'Only what you change below is applied to the later dates.'
             }
@@ -60,8 +60,8 @@ function EditScheduleForm({ schedule }: { schedule: Schedule }): ReactNode {
           <FormChoiceField name="doctorId" label="Doctor" choices={toDoctorChoices(doctors)} />
         )}
         {isSingle && <FormDateTimeField name="date" label="Date" mode="date" />}
+        <WindowFields />
       </Card>
-      <WindowFields />
       {schedule.bookedCount > 0 && (
         <Notice
           title={`${formatCount(schedule.bookedCount, 'patient')} booked`}

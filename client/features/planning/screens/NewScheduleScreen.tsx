@@ -49,9 +49,11 @@ function NewScheduleForm({ doctors }: { doctors: Doctor[] }): ReactNode {
     >
       <Card>
         <FormChoiceField name="doctorId" label="Doctor" choices={toDoctorChoices(doctors)} />
+        <WindowFields />
+      </Card>
+      <Card>
         <RecurrenceFields />
       </Card>
-      <WindowFields />
       {outcomeSheet}
     </FormScreen>
   );

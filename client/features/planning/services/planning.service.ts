@@ -90,6 +90,14 @@ export function fetchAbsencePreview(
   return sendRequest('GET', PATHS.absence, { pathParams: { clinicId, id: doctorId }, query });
 }
 
+export function fetchCancellations(
+  clinicId: string,
+  doctorId: string,
+  query: DateRange,
+): Promise<Absence> {
+  return sendRequest('GET', PATHS.cancellations, { pathParams: { clinicId, id: doctorId }, query });
+}
+
 export function recordAbsence(
   clinicId: string,
   doctorId: string,

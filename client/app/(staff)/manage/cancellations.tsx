@@ -1,0 +1,1 @@
+export { CancellationsScreen as default } from '@/features/planning/screens/CancellationsScreen';
