@@ -183,3 +183,15 @@ test('a lobby follows doctors who gain their first schedule of the day', async (
   for (const page of [lobby, board])
     await expect(getGroup(page, 'Dr Ben Silva')).toContainText('Scheduled09:00–13:00');
 });
+
+test('a public board outlives the session that opened it', async ({ clinic, openDevice }) => {
+  const member = await clinic.addMember('receptionist');
+  const lobby = await openDevice(`/lobby/${clinic.id}`, { member });
+  await expect(getNowServing(lobby)).toBeVisible();
+  await member.api.post('/auth/sign-out');
+  await expect
+    .poll(() => lobby.evaluate(() => localStorage.getItem('turnwell.session')))
+    .not.toContain(member.sessionToken);
+  await callNext(clinic, schedule);
+  await expect(getNowServing(lobby)).toContainText('1');
+});

@@ -36,7 +36,7 @@ export function createCallAnnouncer({ playCall, onChange }: CallAnnouncerOptions
     calls = nextCalls;
     onChange({
       highlightedDoctorIds: calls.map(({ board }) => board.doctorId),
-      currentCall: calls.findLast(({ hasStarted }) => hasStarted)?.board,
+      currentCall: calls.filter(({ hasStarted }) => hasStarted).pop()?.board,
     });
   }
 

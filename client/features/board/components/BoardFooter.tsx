@@ -1,7 +1,7 @@
 import type { Lobby } from '@turnwell/domain';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
-import { Button, Row } from '@/components/ui';
+import { Row, Touchable } from '@/components/ui';
 import { brandColors } from '@/constants/colors';
 import { radius, spacing } from '@/constants/tokens';
 import { useLocale } from '@/shared/i18n/LocaleView';
@@ -42,19 +42,23 @@ export function BoardFooter({ lobby, page, sound, isReconnecting }: BoardFooterP
         </BoardText>
       )}
       {sound.isBlocked && (
-        <Button
-          label={t('board.unlockSound')}
-          icon="volume-2"
-          variant="main"
-          isCompact
-          onPress={() => sound.setIsOn(true)}
-        />
+        <Touchable onPress={() => sound.setIsOn(true)} style={styles.soundPrompt}>
+          <BoardText variant="heading" color={brandColors.deepNavy}>
+            {t('board.unlockSound')}
+          </BoardText>
+        </Touchable>
       )}
     </Row>
   );
 }
 
 const styles = StyleSheet.create({
+  soundPrompt: {
+    justifyContent: 'center',
+    paddingHorizontal: spacing.md,
+    borderRadius: radius.sm,
+    backgroundColor: brandColors.coral,
+  },
   warning: {
     marginTop: spacing.none,
     paddingTop: spacing.xs,

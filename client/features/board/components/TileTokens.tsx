@@ -11,7 +11,7 @@ import { TokenFigure } from './TokenFigure';
 
 const NEXT_TOKEN_INDEXES = [0, 1, 2];
 /** Digits are about 0.7 of their font size high, so a ratio above 1 still fits. */
-const HEIGHT_RATIOS = { called: 1.15, next: 0.84, empty: 0.5 };
+const HEIGHT_RATIOS = { called: 1.08, next: 0.84, empty: 0.5 };
 /** Height per digit width of the called token's view. It keeps the label close in a tall tile. */
 const MAX_FIGURE_ASPECT_RATIO = 1.4;
 

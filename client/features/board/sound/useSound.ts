@@ -47,7 +47,8 @@ export function useSound(isOnByDefault: boolean): Sound {
       if (!isAudible || chime.isBlocked) return;
       const [voice] = await Promise.all([
         findLocalVoice(call.language),
-        chime.play().then(() => waitForTimeout(CHIME_DURATION_MS)),
+        // The call is still spoken when the chime fails to load.
+        Promise.allSettled([chime.play().then(() => waitForTimeout(CHIME_DURATION_MS))]),
       ]);
       if (voice && isAudibleRef.current) await speakText(describeCall(call), voice);
     },

@@ -1,5 +1,6 @@
 import { formatWindow, isScheduleOpen, type Ticket } from '@turnwell/domain';
 import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
 import { Badge, Column, HeroCard, Row, Text } from '@/components/ui';
 import { brandColors } from '@/constants/colors';
 import { describeStatus } from '@/features/board/boardText';
@@ -37,7 +38,7 @@ export function TicketHero({ ticket: { token, board } }: { ticket: Ticket }): Re
       </Row>
       {schedule && (
         <Row justify="space-between" isWrapping>
-          <Row gap="md" isWrapping style={{ flexShrink: 1 }}>
+          <Row gap="md" isWrapping style={styles.details}>
             {board.room ? (
               <Text variant="smallStrong" color={brandColors.onNavy}>
                 {formatRoom(board.room, language)}
@@ -56,3 +57,5 @@ export function TicketHero({ ticket: { token, board } }: { ticket: Ticket }): Re
     </HeroCard>
   );
 }
+
+const styles = StyleSheet.create({ details: { flexShrink: 1 } });
