@@ -142,6 +142,8 @@ test('"this and following" changes only the edited fields, and lists what it lef
     ['10:30', 2],
     ['09:00', 20],
   ]);
+  await getRowAction(page, 'Edit', series[2].date).click();
+  await expect(getField(page, 'Capacity')).toHaveValue('2');
 });
 
 test('deleting one schedule or the following ones keeps those with appointments', async ({

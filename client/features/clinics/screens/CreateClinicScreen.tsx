@@ -3,10 +3,10 @@ import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { FormScreen, useServerForm } from '@/components/form';
 import { goToTab, QueryScreen, Screen } from '@/components/layout';
-import { Button, EmptyState, Notice } from '@/components/ui';
+import { Button, EmptyState } from '@/components/ui';
+import { AccessNotice } from '@/features/auth/components/AccessNotice';
 import { signOut } from '@/features/auth/services/auth.service';
 import { useAccount } from '@/shared/session/membership';
-import { useSessionStore } from '@/shared/session/sessionStore';
 import { ClinicFields } from '../components/ClinicFields';
 import { useTimezones } from '../hooks/useTimezones';
 import { createClinic } from '../services/clinic.service';
@@ -23,7 +23,6 @@ function CreateClinicForm({
   isFirstClinic,
   timezone,
 }: CreateClinicProps & { timezone: string }): ReactNode {
-  const accessNotice = useSessionStore((state) => state.accessNotice);
   const form = useServerForm({
     schema: clinicSchema,
     defaultValues: { name: '', area: '', timezone, isPublic: undefined, language: 'en' },
@@ -41,7 +40,7 @@ function CreateClinicForm({
       isTab={isFirstClinic}
       submitLabel="Create clinic"
     >
-      {accessNotice ? <Notice tone="warning" message={accessNotice} /> : null}
+      <AccessNotice />
       <ClinicFields />
       {isFirstClinic && (
         <Button label="Sign out" icon="log-out" variant="ghost" onPress={signOut} />

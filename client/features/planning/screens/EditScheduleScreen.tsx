@@ -1,6 +1,6 @@
 import { formatCount, formatDate, type Schedule } from '@turnwell/domain';
 import { useLocalSearchParams } from 'expo-router';
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
 import {
   FormChoiceField,
@@ -75,8 +75,12 @@ function EditScheduleForm({ schedule }: { schedule: Schedule }): ReactNode {
 
 export function EditScheduleScreen(): ReactNode {
   const { scheduleId } = useLocalSearchParams<{ scheduleId: string }>();
+  const { data, error, refetch, isStale, isFetchedAfterMount } = useScheduleDetail(scheduleId);
+  // The form reads its values once, and a cached schedule can predate an edit to its series.
+  const [wasStaleOnMount] = useState(isStale);
+  const freshData = wasStaleOnMount && !isFetchedAfterMount ? undefined : data;
   return (
-    <QueryScreen title={TITLE} query={useScheduleDetail(scheduleId)}>
+    <QueryScreen title={TITLE} query={{ data: freshData, error, refetch }}>
       {({ schedule }) => <EditScheduleForm key={schedule.id} schedule={schedule} />}
     </QueryScreen>
   );
