@@ -9,7 +9,7 @@ export type Database = NodePgDatabase & { $client: pg.Pool | pg.PoolClient };
 export type PooledDatabase = NodePgDatabase & { $client: pg.Pool };
 
 /** Both are under 5 s, so that a request fails with 503 instead of hanging. */
-export const CONNECTION_TIMEOUTS = { connectionTimeoutMillis: 3000, query_timeout: 4500 };
+export const CONNECTION_TIMEOUTS = { connectionTimeoutMillis: 3000, query_timeout: 4000 };
 /**
  * PostgreSQL ends what this process has abandoned. Otherwise a frozen or unreachable process keeps
  * its row locks, and every request that timed out behind them keeps a backend.

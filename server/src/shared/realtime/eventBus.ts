@@ -26,7 +26,7 @@ const RECONNECT_DELAY_MS = 500;
  * Their sum is below the pool's query timeout, so a stall that leaves a commit's outcome unknown
  * also resets this connection, which makes sockets refetch.
  */
-const HEARTBEAT_INTERVAL_MS = 1000;
+const HEARTBEAT_INTERVAL_MS = 500;
 const QUERY_TIMEOUT_MS = 3000;
 
 export function createScheduleEvent({
