@@ -4,11 +4,11 @@ import {
   expect,
   getButton,
   getChoice,
-  getField,
   getGroup,
   getText,
+  joinClinic,
   openTab,
-  PASSWORD,
+  submitSignIn,
   test,
 } from './support';
 
@@ -156,9 +156,7 @@ test('sign-out clears notifications, and only the user who opted in gets push ag
 }) => {
   const page = await openWithPush(openDevice);
   const signIn = async ({ email }) => {
-    await getField(page, 'E-mail').fill(email);
-    await getField(page, 'Password').fill(PASSWORD);
-    await getButton(page, 'Sign in').click();
+    await submitSignIn(page, email);
     await expect(getButton(page, /Dr Anika Rao/)).toBeVisible();
     await openTab(page, 'More');
   };
@@ -183,11 +181,7 @@ test('sign-out clears notifications, and only the user who opted in gets push ag
 
 test('a jump link switches to the clinic of its notification', async ({ server, openDevice }) => {
   const otherClinic = await createClinic(server, { name: 'Hillside Clinic' });
-  await server.query(
-    `insert into staff_members (clinic_id, user_id, email, role, status)
-     values ($1, $2, $3, 'receptionist', 'active')`,
-    [otherClinic.id, receptionist.userId, receptionist.email],
-  );
+  await joinClinic(server, otherClinic, receptionist, 'receptionist');
   const otherSchedule = await otherClinic.addSchedule();
   await otherClinic.addAppointments(otherSchedule, [{ name: 'Omar Hassan' }]);
   await delaySchedule(otherClinic, 15, otherSchedule);
