@@ -1,9 +1,10 @@
 import { networkInterfaces } from 'node:os';
-import { parseConfig, readEnvironment } from '../src/config/env';
+import { parseConfig } from '../src/config/env';
 import { startServer } from '../src/server';
 import { createLogger } from '../src/shared/logger';
-import { runEntryPoint, stopOnSignal } from '../src/shared/startup';
+import { runEntryPoint } from '../src/shared/startup';
 import { seedDemoClinic } from './demo/seedDemoClinic';
+import { runExpoDevServer } from './expoProcess';
 import { createDatabaseIfMissing, getLocalDatabaseUrl } from './localDatabase';
 import { startMailCatcher, type CaughtMail } from './mailCatcher';
 import { LOCAL_SETTINGS } from './serverProcess';
@@ -23,8 +24,8 @@ function listLanAddresses(): string[] {
     .map(({ address }) => address);
 }
 
+// `.env` is not read: it names the production database, which must not get the demo logins.
 await runEntryPoint(async () => {
-  readEnvironment();
   const appUrls = [...listLanAddresses(), 'localhost'].map((host) => `http://${host}:${EXPO_PORT}`);
   const mailCatcher = await startMailCatcher(printMail);
   const config = parseConfig({
@@ -40,7 +41,6 @@ await runEntryPoint(async () => {
 
   await createDatabaseIfMissing(config.DATABASE_URL);
   const server = await startServer(config, createLogger());
-  stopOnSignal(server.stop);
   await seedDemoClinic(server.context);
 
   const logins = Object.entries(TEST_LOGINS).map(([role, { email }]) => `${email} (${role})`);
@@ -51,4 +51,8 @@ Mail      printed here as it arrives
 Sign in   ${logins.join(', ')}
 Password  ${TEST_PASSWORD}
 `);
+
+  const exitCode = await runExpoDevServer(EXPO_PORT, process.argv.slice(2));
+  await server.stop();
+  process.exit(exitCode);
 });
