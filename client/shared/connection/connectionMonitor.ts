@@ -10,6 +10,7 @@ import { useConnectionStore } from './connectionStore';
 
 const RECOVERY_INTERVAL_MS = 2000;
 const PROBE_TIMEOUT_MS = 5000;
+const LOCALHOST_URL = /^https?:\/\/localhost[:/]/;
 
 async function probeServer(): Promise<boolean> {
   const isServerReachable = await httpClient
@@ -50,9 +51,12 @@ export function startConnectionMonitor(realtime: RealtimeService): () => void {
   };
   // `isInternetReachable` is ignored: a clinic's server may be on a LAN without internet.
   const handleNetworkState = ({ isConnected = true }: NetworkState): void => {
+    // A server on localhost needs no network, so there the next probe decides.
+    const needsProbe = !isConnected && LOCALHOST_URL.test(httpClient.defaults.baseURL ?? '');
     useConnectionStore.setState({
-      isDeviceOnline: isConnected,
+      isDeviceOnline: isConnected || needsProbe,
       ...(!isConnected && { isDataStale: true }),
+      ...(needsProbe && { isServerReachable: false }),
     });
     if (useConnectionStore.getState().isDataStale) checkConnection();
   };
