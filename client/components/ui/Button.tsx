@@ -3,6 +3,7 @@ import { ActivityIndicator, StyleSheet } from 'react-native';
 import { brandColors, type Colors } from '@/constants/colors';
 import { radius, sizes, spacing } from '@/constants/tokens';
 import { useIsOnline } from '@/shared/connection/connectionStore';
+import { detectDoubleTap } from './doubleTap';
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
 import { useColors } from './theme';
@@ -26,6 +27,8 @@ export interface ButtonProps {
   isDisabled?: boolean;
   /** Sends a write, so it is disabled without a connection. */
   isWrite?: boolean;
+  /** For a row that moves when tapped, which puts another row's button under a second tap. */
+  ignoresDoubleTap?: boolean;
 }
 
 function getPalette(
@@ -54,6 +57,7 @@ export function Button({
   isLoading,
   isDisabled,
   isWrite,
+  ignoresDoubleTap,
 }: ButtonProps): ReactNode {
   const { fill, text, border = 'transparent' } = getPalette(useColors(), variant);
   const isOnline = useIsOnline();
@@ -62,7 +66,9 @@ export function Button({
       aria-label={accessibilityLabel}
       aria-busy={isLoading}
       disabled={isDisabled || isLoading || (isWrite && !isOnline)}
-      onPress={() => onPress()}
+      onPress={(event) => {
+        if (!ignoresDoubleTap || !detectDoubleTap(event)) onPress();
+      }}
       style={[
         styles.button,
         variant === 'main' && styles.main,

@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { createContext, use, useEffect, useState, type ReactNode } from 'react';
 import { KeyboardAvoidingView, Modal, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { radius, shadows, sizes, spacing } from '@/constants/tokens';
@@ -17,11 +17,20 @@ export interface SheetProps {
   footer?: ReactNode;
 }
 
+const ParentSheetContext = createContext<((isCovered: boolean) => void) | null>(null);
+
 /** A bottom sheet, or a dialog in a wide window. It is open while it is rendered. */
 export function Sheet({ title, subtitle, onClose, children, footer }: SheetProps): ReactNode {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const isWide = useIsWide();
+  const [isCovered, setIsCovered] = useState(false);
+  const setIsParentCovered = use(ParentSheetContext);
+  useEffect(() => {
+    setIsParentCovered?.(true);
+    return () => setIsParentCovered?.(false);
+  }, [setIsParentCovered]);
+
   const header = (
     <View style={styles.header}>
       <Column gap="none" isFlexible>
@@ -41,6 +50,7 @@ export function Sheet({ title, subtitle, onClose, children, footer }: SheetProps
   return (
     <Modal
       aria-label={title}
+      aria-hidden={isCovered}
       transparent
       statusBarTranslucent
       navigationBarTranslucent
@@ -71,7 +81,7 @@ export function Sheet({ title, subtitle, onClose, children, footer }: SheetProps
               keyboardShouldPersistTaps="handled"
               contentContainerStyle={styles.content}
             >
-              {children}
+              <ParentSheetContext value={setIsCovered}>{children}</ParentSheetContext>
             </ScrollView>
             {footer && <Column style={styles.footer}>{footer}</Column>}
           </SheetPanel>

@@ -48,6 +48,7 @@ function ArrivedButton({ appointment }: { appointment: Appointment }): ReactNode
       icon="check"
       isCompact
       isWrite
+      ignoresDoubleTap
       isLoading={arrival.isPending}
       onPress={arrival.mutate}
     />

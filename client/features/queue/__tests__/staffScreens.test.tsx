@@ -75,3 +75,25 @@ test('losing the network disables writes and keeps the data', async () => {
   for (const name of ['Call next', 'Skip', 'Pause'])
     expect(screen.getByRole('button', { name })).toBeDisabled();
 });
+
+test('the second half of a double tap does not check in the row that moved under it', async () => {
+  const app = renderApp('/schedules/schedule-1', {
+    responses: {
+      [`GET ${SCHEDULE_PATH}`]: createScheduleDetail(
+        [1, 2, 3].map((token) => createAppointment(token)),
+      ),
+    },
+  });
+  const buttons = await screen.findAllByRole('button', { name: /^Arrived:/ });
+  for (const [index, pageY] of [
+    [2, 300],
+    [1, 304],
+    [0, 190],
+  ])
+    fireEvent.press(buttons[index], { nativeEvent: { pageY } });
+  await screen.findByText(/not found/);
+  expect(app.requests.flatMap(({ route }) => /appointment-\d/.exec(route)?.[0] ?? [])).toEqual([
+    'appointment-3',
+    'appointment-1',
+  ]);
+});

@@ -45,9 +45,9 @@ export function QueueScreen(): ReactNode {
                   isScrollable
                   value={schedule?.id}
                   onChange={selectSchedule}
-                  choices={schedules.map(({ id, doctorName, startTime }) => ({
+                  choices={schedules.map(({ id, doctorName, date, startTime }) => ({
                     value: id,
-                    label: `${doctorName} · ${startTime}`,
+                    label: `${doctorName} · ${date === today ? '' : `${formatDate(date)} `}${startTime}`,
                   }))}
                 />
               )}

@@ -16,7 +16,11 @@ export default function BarPlot({ values }: { values: LabelledValue[] }): ReactN
           data={values.map(({ value }, index) => ({ index: String(index), value }))}
           xKey="index"
           yKey="value"
-          yDomain={{ min: 0, max: 'dataMax', nice: true }}
+          yDomain={{
+            min: 0,
+            max: Math.max(1, ...values.map(({ value }) => value ?? 0)),
+            nice: true,
+          }}
           formatXLabel={(index) => values[Number(index)]?.label ?? ''}
           formatYLabel={(value) => (Number.isInteger(value) ? String(value) : '')}
           width={width}
