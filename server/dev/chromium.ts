@@ -11,3 +11,17 @@ export function findChromium(): string | undefined {
   );
   return process.env.CHROMIUM_PATH ?? candidates.find(existsSync);
 }
+
+interface StorageState {
+  cookies: never[];
+  origins: { origin: string; localStorage: { name: string; value: string }[] }[];
+}
+
+/** A browser context's initial storage, in which the web app at `origin` holds `sessionToken`. */
+export function createStorageState(origin: string, sessionToken?: string): StorageState {
+  const value = JSON.stringify({ state: { sessionToken }, version: 0 });
+  return {
+    cookies: [],
+    origins: sessionToken ? [{ origin, localStorage: [{ name: 'turnwell.session', value }] }] : [],
+  };
+}

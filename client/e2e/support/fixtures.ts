@@ -2,6 +2,7 @@ import { test as base, expect } from '@playwright/test';
 import getPort from 'get-port';
 import { createTestEnvironment } from '../../../server/__tests__/support/environment';
 import { createClinic } from '../../../server/__tests__/support/fixtures';
+import { createStorageState } from '../../../server/dev/chromium';
 import { startServerProcess } from '../../../server/dev/serverProcess';
 
 export const test = base.extend({
@@ -45,14 +46,9 @@ export const test = base.extend({
     const contexts = [];
     const pageErrors = [];
     await use(async (path, { member, allowsPageErrors, ...contextOptions } = {}) => {
-      const session = {
-        name: 'turnwell.session',
-        value: JSON.stringify({ state: { sessionToken: member?.sessionToken }, version: 0 }),
-      };
-      const origins = member ? [{ origin: server.url, localStorage: [session] }] : [];
       const context = await browser.newContext({
         baseURL: server.url,
-        storageState: { cookies: [], origins },
+        storageState: createStorageState(server.url, member?.sessionToken),
         ...contextOptions,
       });
       contexts.push(context);
