@@ -9,7 +9,6 @@ import {
   openBoards,
   reportFigures,
   startDeployment,
-  startPostgresCluster,
   startWorkload,
   sumWorkloadCounts,
   waitForCurrentBoards,
@@ -36,8 +35,8 @@ const OUTAGE_STEP_MS = 700;
 test.for(OUTAGES)(
   'PostgreSQL $name, $roundCount times: requests get 503, then writes, boards and mail resume',
   async ({ roundCount, beginOutage, endOutage }) => {
-    const cluster = await startPostgresCluster();
-    const deployment = await startDeployment({ postgresUrl: cluster.url });
+    const deployment = await startDeployment();
+    const { cluster } = deployment;
     const workloads = [];
     const boardDelaysMs = [];
 

@@ -9,7 +9,6 @@ import {
   measureDuration,
   openBoards,
   startDeployment,
-  startPostgresCluster,
   waitForBlockedQueries,
   waitForCurrentBoards,
 } from './support';
@@ -73,10 +72,10 @@ test.for([
     endOutage: (cluster) => cluster.resume(),
   },
 ])('SIGTERM ends the server while PostgreSQL is $state', async ({ beginOutage, endOutage }) => {
-  const cluster = await startPostgresCluster();
   const {
+    cluster,
     servers: [server],
-  } = await startDeployment({ serverCount: 1, postgresUrl: cluster.url });
+  } = await startDeployment({ serverCount: 1 });
 
   await beginOutage(cluster);
   server.child.kill('SIGTERM');

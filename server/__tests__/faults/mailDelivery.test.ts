@@ -10,7 +10,6 @@ import {
   IS_FULL_RUN,
   measureDuration,
   startDeployment,
-  startPostgresCluster,
 } from './support';
 
 /** Starts a server and a reset mail whose SMTP connection waits until it is forwarded or closed. */
@@ -79,14 +78,13 @@ test.for([
 ])(
   'a mail job that ends in $smtpOutcome while PostgreSQL is down delivers a usable code',
   async ({ smtpOutcome, expectedMailCount }) => {
-    const cluster = await startPostgresCluster();
-    const deployment = await startDeployment({ serverCount: 0, postgresUrl: cluster.url });
+    const deployment = await startDeployment({ serverCount: 0 });
     const pendingMail = await startPendingMail(deployment);
 
-    await cluster.stop('immediate');
+    await deployment.cluster.stop('immediate');
     await pendingMail[smtpOutcome]();
     await expect.poll(() => pendingMail.server.logLines.join()).toContain('"job.result_lost"');
-    await cluster.start();
+    await deployment.cluster.start();
 
     await waitForMailJob(deployment);
     expectServersRunning(deployment);

@@ -4,14 +4,12 @@ import path from 'node:path';
 import { expect, onTestFinished, test } from 'vitest';
 import { bindToClinic, createClinic } from '#support';
 import { startDeployment } from '../support/deployment';
-import { startPostgresCluster } from '../support/postgresCluster';
 import { findPostgresProgram } from '../support/postgresPrograms';
 import { readTables, runCommand } from './support';
 
 /** An empty database on a new cluster, owned by a role with no other privilege. */
 async function createHost(roleName) {
-  const cluster = await startPostgresCluster();
-  const deployment = await startDeployment({ serverCount: 0, postgresUrl: cluster.url });
+  const deployment = await startDeployment({ serverCount: 0 });
   const url = Object.assign(new URL(deployment.settings.DATABASE_URL), { username: roleName });
   await deployment.query(`create role ${roleName} login`);
   await deployment.query(`alter database ${url.pathname.slice(1)} owner to ${roleName}`);

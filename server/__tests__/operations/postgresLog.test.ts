@@ -1,7 +1,6 @@
 import { expect, test } from 'vitest';
 import { createClinic } from '#support';
 import { startDeployment } from '../support/deployment';
-import { startPostgresCluster } from '../support/postgresCluster';
 
 const PATIENT_NAME = 'Marker Patientname';
 /** The values in docs/operations.md and compose.yaml. */
@@ -17,8 +16,8 @@ test.for([
 ])(
   "with $name settings, PostgreSQL's log holds a failed row: $isNameLogged",
   async ({ settings, isNameLogged }) => {
-    const { url, logLines } = await startPostgresCluster(settings);
-    const deployment = await startDeployment({ serverCount: 1, postgresUrl: url });
+    const deployment = await startDeployment({ serverCount: 1, postgresSettings: settings });
+    const { logLines } = deployment.cluster;
     const clinic = await createClinic(deployment);
     await deployment.query('alter table patients add constraint forced_failure check (false)');
 

@@ -1,13 +1,15 @@
 import { onTestFinished } from 'vitest';
 import { startServerProcess } from '../../dev/serverProcess';
 import { createTestEnvironment } from './environment';
+import { startPostgresCluster } from './postgresCluster';
 
 /**
- * Runs `serverCount` production processes on one new database until the test ends. The result works
- * as the `server` argument of the fixtures.
+ * Runs `serverCount` production processes until the test ends. Their `cluster` is their own, so a test
+ * may stop it and shares no connection limit. The result works as the fixtures' `server` argument.
  */
-export async function startDeployment({ serverCount = 2, postgresUrl, nodeArguments } = {}) {
-  const environment = await createTestEnvironment(postgresUrl);
+export async function startDeployment({ serverCount = 2, postgresSettings, nodeArguments } = {}) {
+  const cluster = await startPostgresCluster(postgresSettings);
+  const environment = await createTestEnvironment(cluster.url);
   const servers = [];
   onTestFinished(async () => {
     await Promise.all(servers.map((server) => server.stop('SIGKILL')));
@@ -26,6 +28,7 @@ export async function startDeployment({ serverCount = 2, postgresUrl, nodeArgume
   await Promise.all(Array.from({ length: serverCount }, (_, index) => startServer(index)));
   return {
     ...environment,
+    cluster,
     servers,
     startServer,
     get url() {
