@@ -46,7 +46,10 @@ export async function enablePush(push: PushService, userId: string): Promise<voi
   } else {
     const { sessionToken } = useSessionStore.getState();
     await saveDeviceRegistration(registration.pushToken, true);
-    await push.setEnabled(true);
+    await push.setEnabled(true).catch(async (error: unknown) => {
+      await stopPush(push);
+      throw error;
+    });
     if (sessionToken !== useSessionStore.getState().sessionToken) return;
     usePushSettings.setState({ pushToken: registration.pushToken, isPermissionDenied: false });
   }

@@ -67,12 +67,13 @@ async function showNotification(notification: SystemNotification): Promise<void>
  * stops, because React Native runs background timers, which reconnect the socket, only during one.
  */
 function createForegroundService(): BackgroundDelivery {
-  let finishTask: (() => void) | null = null;
-  notifee.registerForegroundService(() => new Promise((resolve) => (finishTask = resolve)));
+  const taskResolvers: (() => void)[] = [];
+  notifee.registerForegroundService(() => new Promise((resolve) => taskResolvers.push(resolve)));
   return {
     startBackgroundDelivery: async () => {
       // Android 12 and later refuse to start a foreground service from the background.
-      if (finishTask || AppState.currentState !== 'active') return;
+      if (AppState.currentState !== 'active') return;
+      // For a running service, the same id only updates its notification.
       await notifee.displayNotification({
         id: 'connection',
         title: 'Notifications are on',
@@ -90,8 +91,7 @@ function createForegroundService(): BackgroundDelivery {
     },
     stopBackgroundDelivery: async () => {
       await notifee.stopForegroundService();
-      finishTask?.();
-      finishTask = null;
+      for (const resolveTask of taskResolvers.splice(0)) resolveTask();
     },
   };
 }

@@ -52,3 +52,13 @@ test('a LAN without internet counts as online', async () => {
   await jest.advanceTimersByTimeAsync(0);
   expect(useConnectionStore.getState()).toMatchObject({ isDeviceOnline: true, isDataStale: false });
 });
+
+test('without a network, a server on localhost counts as online once it answers', async () => {
+  httpClient.defaults.baseURL = 'http://localhost:3000/api';
+  await jest.advanceTimersByTimeAsync(0);
+  addNetworkStateListener.mock.lastCall[0]({ isConnected: false });
+  delete httpClient.defaults.baseURL;
+  expect(useConnectionStore.getState().isServerReachable).toBe(false);
+  await jest.advanceTimersByTimeAsync(0);
+  expect(useConnectionStore.getState()).toEqual(useConnectionStore.getInitialState());
+});
