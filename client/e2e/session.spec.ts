@@ -247,15 +247,15 @@ for (const isOffline of [false, true]) {
   });
 }
 
-test('a public screen stays live when the session on its device ends', async ({
+test('a board stays open and live when the session on its device ends', async ({
   clinic,
   openDevice,
 }) => {
   const member = await clinic.addMember('receptionist');
-  const page = await openDevice(`/clinics/${clinic.id}/doctors/${clinic.doctor.id}`, { member });
-  await expect(getText(page, 'Scheduled')).toBeVisible();
+  const page = await openDevice(`/board/${clinic.id}/${clinic.doctor.id}`, { member });
+  await expect(getGroup(page, 'Next')).toContainText('1');
   await member.api.post('/auth/sign-out');
   await expect.poll(() => readDeviceContent(page)).not.toContain(member.sessionToken);
-  await clinic.owner.post(`/schedules/${schedule.id}/pause`, { delayMinutes: 20 });
-  await expect(getText(page, 'Delayed +20 min')).toBeVisible();
+  await clinic.owner.post(`/schedules/${schedule.id}/call-next`, { expectedNowServingId: null });
+  await expect(getGroup(page, 'Now serving')).toContainText('1');
 });
