@@ -15,7 +15,7 @@ import {
 const MESSAGE_PREFIX =
   /^(\[[\d/.,: apm-]{8,30}\]|[\d/.]{6,10},? [\d:. apm]{4,12} -) [^:]{1,40}: ?/i;
 const LIST_MARKER =
-  /^(?:[(#]?\p{Nd}{1,3} ?(?:[.):-]+ ?(?=[^\p{Nd} ])|\. )|[-–•*·] |•|\d{1,3} (?![ap]m\b)(?=\p{L}))/u;
+  /^(?:[(#]?\p{Nd}{1,3} ?(?:[.):-]+ ?(?=[^\p{Nd} ])|\. )|[-–•*·] |•|(?:\d\ufe0f?\u20e3)+|\d{1,3} (?![ap]m\b)(?=\p{L}))/u;
 const MONTH =
   '(?:jan(?:uary)?|feb(?:ruary)?|mar(?:ch)?|apr(?:il)?|may|june?|july?|aug(?:ust)?|sep(?:t|tember)?|oct(?:ober)?|nov(?:ember)?|dec(?:ember)?)';
 const DATE = String.raw`\b(?:${NUMERIC_DATE}|\d\d?(?:st|nd|rd|th)? ${MONTH}(?: (?:19|20)\d\d)?)\b`;
@@ -26,9 +26,12 @@ const TITLE = new RegExp(
   'i',
 );
 const NUMBER_RUN = /(?:\((?=\+?\d+\) ?\d))?\+?\d(?:[ .()\p{Pd}]{0,2}\d)*/gu;
+const NAME_LABEL = /^ ?name ?: ?(?=\p{L})/iu;
+/** A phone with a stray letter, which must reach the phone field whole to be reported. */
+const MISTYPED_PHONE = /\+?\d{3,}[a-z]\d{3,}|\+?\d{7,}(?![mf])[a-z]\d*\b/i;
 const PHONE_LABEL = /\b(?:tel|ph|phone|mob|mobile)[.:]* ?(?=[+(]?\d)/i;
 const LEADING_AGE = new RegExp(
-  String.raw`^(?:aged?:? ?)?(\d{1,3}(?:\.\d)?)(?: ?${YEAR_UNIT})?(?=$|[ ,]|/? ?(?:[mf]|male|female)\b)(?! (?:day|week|wk|month|mo|hour|kg|time)s?\b)`,
+  String.raw`^(?:aged?:? ?)?(\d{1,3}(?:\.\d)?)(?: ?${YEAR_UNIT})?(?=$|[ ,]|/? ?(?:[mf]|male|female)\b)(?! (?:day|week|wk|month|mo|hour|kg|time|visit)s?\b)`,
   'i',
 );
 const LEADING_SEX = /^(female|male|[mf])(?=$|[ ,/\d])/i;
@@ -51,7 +54,11 @@ function findPhone(text: string): string | undefined {
 
 /** Whether `text` is a numbered item, or holds a name and a phone with no delimiter between them. */
 export function isChatLine(text: string): boolean {
-  return hasListMarker(text) || (/\p{L} /u.test(text) && Boolean(findPhone(text)));
+  return (
+    hasListMarker(text) ||
+    NAME_LABEL.test(text) ||
+    (/\p{L} /u.test(text) && Boolean(findPhone(text)))
+  );
 }
 
 export function isTitle(line: string): boolean {
@@ -97,8 +104,8 @@ function listAmbiguities({ name = '', phone = '', age, sex }: FieldTexts): Field
 function readChatLine(line: string): ListedPatient {
   const texts: FieldTexts = {};
   const noteParts: string[] = [];
-  let text = normalizeDigits(line).replace(LIST_MARKER, '');
-  const numberRun = findPhone(text);
+  let text = normalizeDigits(line).replace(LIST_MARKER, '').replace(NAME_LABEL, '');
+  const numberRun = findPhone(text.replace(MISTYPED_PHONE, '\n')) ?? MISTYPED_PHONE.exec(text)?.[0];
   if (numberRun) {
     const { phone, age = '' } = splitNumberRun(numberRun);
     texts.phone = phone;

@@ -25,6 +25,8 @@ export const AGE_AND_SEX =
   /^(?:(\d.*?)[ /,-]*([mf]|male|female)|([mf]|male|female)[ /,-]*(\d.*))$/i;
 
 export function getHeaderRole(cell: string): ColumnRole {
+  // "Age: 3" and "Tel 0771234567" are labelled values; "Phone 1" is a heading.
+  if (/\d\d|: ?\S/.test(cell)) return 'unknown';
   const key = cell
     .toLowerCase()
     .replace(/[^\p{L}#]/gu, '')
@@ -72,6 +74,8 @@ export function inferColumnRoles(columns: string[][]): ColumnRole[] {
   const firstIndex = columns.findIndex((cells) => cells.length > 0);
   const hasSecondAge = roles[firstIndex] === 'age' && roles.lastIndexOf('age') > firstIndex;
   if (hasSecondAge || isRowNumbering(columns[firstIndex] ?? [])) roles[firstIndex] = 'rowNumber';
+  // A number before the name is as often a token as an age.
+  if (roles[firstIndex] === 'age') roles[firstIndex] = 'unknown';
   return demoteRepeatedRoles(roles);
 }
 

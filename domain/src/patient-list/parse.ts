@@ -25,7 +25,8 @@ export function assertListSize(byteCount: number): void {
 }
 
 function readList(text: string): ListReading {
-  const lines = text.split('\n').map(cleanText);
+  // In a chat line, a tab after a value ends it, as a semicolon does.
+  const lines = text.split('\n').map((line) => cleanText(line.replace(/([^\s.)])\t/g, '$1; ')));
   const longLineIndex = lines.findIndex((line) => line.length > MAX_LINE_LENGTH);
   if (longLineIndex >= 0)
     throw new PatientListError(

@@ -33,7 +33,11 @@ export function countFilledCells(cells: string[]): number {
 function splitRecords(text: string, delimiter: string): Table & { score: number } {
   // Papa reads a quotation mark as text unless it directly follows the delimiter.
   const source = text.replace(new RegExp(`(^|[${delimiter}]) +"`, 'gm'), '$1"');
-  const { data, errors } = Papa.parse<string[]>(source, { delimiter, newline: '\n' });
+  const { data, errors } = Papa.parse<string[]>(source, {
+    delimiter,
+    newline: '\n',
+    skipEmptyLines: true,
+  });
   const records = data.map((cells) => cells.map(cleanText)).filter(countFilledCells);
   const headerScores = records.slice(0, MAX_HEADER_INDEX).map(scoreHeader);
   const headerScore = Math.max(0, ...headerScores);

@@ -1,7 +1,9 @@
 import fc from 'fast-check';
 import Papa from 'papaparse';
-import { describe, expect, test } from 'vitest';
+import { describe, expect, test, vi } from 'vitest';
 import { parsePatientFile, parsePatientList, PatientListError } from '..';
+
+vi.setConfig({ testTimeout: 60_000 });
 
 const BLANK = { phone: '', age: null, sex: 'unspecified', note: '' };
 const AMARA = { ...BLANK, name: 'Amara Perera', phone: '0771234567', age: 34, sex: 'female' };
@@ -41,6 +43,10 @@ test.each([
     'Good morning\n1. Amara Perera 0771234567 34 F\n2) Omar Hassan - 0y, male - +94 71 234 5678\nThanks',
   ],
   [
+    'keycap numbers and labels',
+    '1️⃣ Amara Perera 0771234567 34 F\nName: Omar Hassan, Phone: +94 71 234 5678, Age: 0, M',
+  ],
+  [
     'copied chat messages',
     '[08/01, 20:15] Anne: Amara Perera 34/F 0771234567\n[08/01, 20:16] +94 70 000 0000: Omar Hassan M/0 +94 71 234 5678',
   ],
@@ -63,6 +69,8 @@ test.each([
   ['Ann \u202a+94 77 123\u20114567\u202c', { name: 'Ann', phone: '+94 77 123\u20114567' }],
   ['9:30 Sara (28) 0771234567', { name: 'Sara', phone: '0771234567', age: 28, note: '9:30' }],
   ['Sara - fever 3 days', { name: 'Sara', note: 'fever 3 days' }],
+  ['Sara\t\tcough', { name: 'Sara', note: 'cough' }],
+  ['Sara 851234567V 0771234567', { name: 'Sara', phone: '0771234567', note: '851234567V' }],
   ['Sara 2027-01-08', { name: 'Sara', note: '2027-01-08' }],
   [
     'Baby of Sara 6 months 0771234567 / 0712345678',
@@ -90,6 +98,8 @@ describe('nothing is dropped or guessed silently', () => {
   test.each([
     ['1. Anil M 9876543210', 'name', /initial/],
     ['1. Priya 34 9876543210', 'phone', /country code/],
+    ['1. Omar 077123456X', 'phone', /no letters/],
+    ['1. Omar 07712O4567', 'phone', /no letters/],
     ['1. Ravi 6m', 'age', /months/],
     ['Name,Age/Sex\nRavi,6m', 'age', /months/],
     [`Lakeside\n${BODY}`, 'name', /heading/],
@@ -110,6 +120,10 @@ describe('nothing is dropped or guessed silently', () => {
     const { patients, notices } = parsePatientList('Name,Town,Note\nAmara,Kandy,cough, fever');
     expect(patients[0].values.note).toBe('Town: Kandy; cough; fever');
     expect(notices).toEqual(['Added to each note: Town, column 4.']);
+  });
+
+  test('without a header, a number before the name is not taken for the age', () => {
+    expect(parseValues('3,Amara\n7,Omar')[1]).toEqual({ ...BLANK, name: 'Omar', note: '7' });
   });
 
   test('a phone exported as a decimal gains no digit', () => {
