@@ -1,13 +1,7 @@
-import {
-  parsePatientFile,
-  parsePatientList,
-  PatientListError,
-  type PatientList,
-} from '@turnwell/domain/patient-list';
+import type { PatientList } from '@turnwell/domain/patient-list';
 import { useState, type ReactNode } from 'react';
 import { DISCARD_QUESTION } from '@/components/form';
 import { Button, Notice, Row, Sheet, TextField, useConfirmation } from '@/components/ui';
-import { pickListFile } from '../services/listFile';
 
 interface ListImportProps {
   isDisabled: boolean;
@@ -16,10 +10,23 @@ interface ListImportProps {
 
 const PASTE_LINE_COUNT = 7;
 
-function describeListError(error: unknown): string {
-  return error instanceof PatientListError
-    ? error.message
-    : 'The file could not be opened. Save it on this device, then try again.';
+/** Reads `pastedText`, or else a file that the user picks. Resolves to the message of a failure. */
+async function readList(
+  onRead: ListImportProps['onRead'],
+  pastedText?: string,
+): Promise<string | undefined> {
+  const reader = await import('../services/listReader').catch(() => null);
+  if (!reader) return 'The list could not be read. Check your connection, then try again.';
+  try {
+    const source = pastedText ?? (await reader.pickListFile());
+    if (typeof source === 'string') onRead(reader.parsePatientList(source));
+    else if (source) onRead(reader.parsePatientFile(source));
+    return undefined;
+  } catch (error) {
+    return error instanceof reader.PatientListError
+      ? error.message
+      : 'The file could not be opened. Save it on this device, then try again.';
+  }
 }
 
 function PasteSheet({
@@ -29,13 +36,13 @@ function PasteSheet({
   const [text, setText] = useState('');
   const [error, setError] = useState<string>();
   const { requestConfirmation, confirmationSheet } = useConfirmation();
-  const readText = (): void => {
-    try {
-      onRead(parsePatientList(text));
-      onClose();
-    } catch (failure) {
-      setError(describeListError(failure));
-    }
+  const [isReading, setIsReading] = useState(false);
+  const readText = async (): Promise<void> => {
+    setIsReading(true);
+    const message = await readList(onRead, text);
+    setIsReading(false);
+    if (message) setError(message);
+    else onClose();
   };
 
   return (
@@ -45,7 +52,14 @@ function PasteSheet({
       onClose={() =>
         text.trim() ? requestConfirmation({ ...DISCARD_QUESTION, onConfirm: onClose }) : onClose()
       }
-      footer={<Button label="Review rows" variant="main" onPress={readText} />}
+      footer={
+        <Button
+          label="Review rows"
+          variant="main"
+          isLoading={isReading}
+          onPress={() => void readText()}
+        />
+      }
     >
       <TextField
         label="List"
@@ -65,18 +79,13 @@ function PasteSheet({
 /** "Paste list" and "Import file". */
 export function ListImport({ isDisabled, onRead }: ListImportProps): ReactNode {
   const [isPasting, setIsPasting] = useState(false);
-  const [fileError, setFileError] = useState<string | null>(null);
+  const [fileError, setFileError] = useState<string>();
   const importFile = async (): Promise<void> => {
-    setFileError(null);
-    try {
-      const bytes = await pickListFile();
-      if (bytes) onRead(parsePatientFile(bytes));
-    } catch (failure) {
-      setFileError(describeListError(failure));
-    }
+    setFileError(undefined);
+    setFileError(await readList(onRead));
   };
   const openPasteSheet = (): void => {
-    setFileError(null);
+    setFileError(undefined);
     setIsPasting(true);
   };
 
