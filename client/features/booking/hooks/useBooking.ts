@@ -3,11 +3,8 @@ import type { Appointment, Rejection, Schedule } from '@turnwell/domain';
 import type { BookingRow } from '@turnwell/domain/inputs';
 import { useRef, useState } from 'react';
 import { ApiError } from '@/shared/api/errors';
-import {
-  createIdempotencyKey,
-  sendBooking,
-  type BookingRequest,
-} from '../services/booking.service';
+import { generateRandomKey } from '@/shared/randomKey';
+import { sendBooking, type BookingRequest } from '../services/booking.service';
 
 export interface RejectedRow extends Rejection {
   row: BookingRow;
@@ -84,7 +81,7 @@ export function useBooking(): Booking {
     request: Omit<BookingRequest, 'idempotencyKey'>,
   ): Promise<Error | null> => {
     if (unsettledRequest.current) return null;
-    unsettledRequest.current = { ...request, idempotencyKey: createIdempotencyKey() };
+    unsettledRequest.current = { ...request, idempotencyKey: generateRandomKey() };
     return mutateAsync(unsettledRequest.current).then(
       () => null,
       (failure: Error) => failure,

@@ -1,6 +1,5 @@
 import type { BookingResult, Schedule } from '@turnwell/domain';
 import type { BookingRow } from '@turnwell/domain/inputs';
-import { getRandomValues } from 'expo-crypto';
 import { raiseCapacity } from '@/features/queue/services/queue.service';
 import { cacheAppointments, trackScheduleWrite } from '@/features/schedules/scheduleCache';
 import { sendRequest } from '@/shared/api/client';
@@ -13,11 +12,6 @@ export interface BookingRequest {
   idempotencyKey: string;
   /** The capacity to which the schedule is raised before the rows are booked. */
   capacity?: number;
-}
-
-/** 128 random bits. `randomUUID` is missing from browsers on a plain-HTTP LAN. */
-export function createIdempotencyKey(): string {
-  return getRandomValues(new Uint32Array(4)).join('-');
 }
 
 function toRequestRow({ patientId, note, hasArrived, ...patientFields }: BookingRow): BookingRow {
