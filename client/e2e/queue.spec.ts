@@ -59,7 +59,7 @@ test('acceptance 5: urgent needs a reason, then the token shows first in Next', 
   });
   const page = await openDevice(`/appointments/${appointments[2].id}`, { member: clinic.owner });
   await getButton(page, 'Change priority').click();
-  await getChoice(page, 'Urgent').click();
+  await getChoice(page, 'Urgent').press('Space');
   await getButton(page, 'Save').click();
   await expect(getText(page, 'Reason required')).toBeVisible();
   await auditScreen(page, 'priority');

@@ -1,12 +1,26 @@
 import type { ReactNode } from 'react';
 import {
+  Platform,
   Pressable,
   StyleSheet,
+  type GestureResponderEvent,
   type PressableProps,
   type StyleProp,
   type ViewStyle,
 } from 'react-native';
 import { opacity, sizes } from '@/constants/tokens';
+
+/** react-native-web presses only a button on Space, which keyboard users expect of every control. */
+function getSpaceKeyProps({ role = 'button', disabled, onPress }: PressableProps): object | null {
+  if (Platform.OS !== 'web' || role === 'button' || disabled) return null;
+  return {
+    onKeyDown: (event: GestureResponderEvent & Pick<KeyboardEvent, 'key' | 'repeat'>) => {
+      if (event.key !== ' ') return;
+      event.preventDefault();
+      if (!event.repeat) onPress?.(event);
+    },
+  };
+}
 
 /** A Pressable with the minimum target size and the pressed and disabled looks. */
 export function Touchable({
@@ -16,6 +30,7 @@ export function Touchable({
   return (
     <Pressable
       role="button"
+      {...getSpaceKeyProps(props)}
       {...props}
       style={({ pressed }) => [
         styles.target,
