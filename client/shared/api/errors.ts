@@ -59,6 +59,18 @@ export function describeError(error: unknown, overrides?: ErrorMessages): string
   return overrides?.[code] ?? fieldMessage ?? ERROR_MESSAGES[code];
 }
 
+const UNKNOWN_OUTCOME =
+  'The server did not answer, so this may or may not have been saved. Check before you try again.';
+
+/** Like `describeError`, for a request that may have been committed without a response. */
+export function describeWriteError(error: unknown, overrides?: ErrorMessages): string {
+  return describeError(error, {
+    network_error: UNKNOWN_OUTCOME,
+    timeout: UNKNOWN_OUTCOME,
+    ...overrides,
+  });
+}
+
 /** Whether the server denied access or found nothing, as opposed to failing to answer. */
 export function isRefusal(error: unknown): boolean {
   return error instanceof ApiError && [401, 403, 404].includes(error.status ?? 0);

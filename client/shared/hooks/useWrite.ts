@@ -1,11 +1,6 @@
 import { useMutation, type UseMutationResult } from '@tanstack/react-query';
 import { showToast } from '@/components/ui';
-import { describeError, type ErrorMessages } from '../api/errors';
-
-// Without a response, the write may still have been committed.
-const UNKNOWN_OUTCOME =
-  'The server did not answer, so this may or may not have been saved. Check before you try again.';
-const NO_RESPONSE_MESSAGES = { network_error: UNKNOWN_OUTCOME, timeout: UNKNOWN_OUTCOME };
+import { describeWriteError, type ErrorMessages } from '../api/errors';
 
 /** A write outside a form. A failure is shown as a toast, and nothing is retried. */
 export function useWrite<Result, Input = void>(
@@ -14,7 +9,6 @@ export function useWrite<Result, Input = void>(
 ): UseMutationResult<Result, Error, Input> {
   return useMutation({
     mutationFn: (input: Input) => write(input),
-    onError: (error) =>
-      showToast(describeError(error, { ...NO_RESPONSE_MESSAGES, ...errorMessages }), 'danger'),
+    onError: (error) => showToast(describeWriteError(error, errorMessages), 'danger'),
   });
 }

@@ -5,7 +5,7 @@ import { Button, Column, Notice } from '@/components/ui';
 import { getAppointmentBadge } from '@/features/appointments/appointmentLabels';
 import { changeAppointmentStatus } from '@/features/appointments/services/appointment.service';
 import { useScheduleDetail } from '@/features/schedules/hooks/useSchedules';
-import { describeError } from '@/shared/api/errors';
+import { describeWriteError } from '@/shared/api/errors';
 import type { RejectedRow } from '../hooks/useBooking';
 
 interface RejectionNoticeProps {
@@ -45,7 +45,7 @@ function RejectionNotice({
           )
         }
       />
-      {arrival.error && <Notice tone="danger" message={describeError(arrival.error)} />}
+      {arrival.error && <Notice tone="danger" message={describeWriteError(arrival.error)} />}
     </>
   );
 }

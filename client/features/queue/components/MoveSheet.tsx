@@ -9,7 +9,7 @@ import { useState, type ReactNode } from 'react';
 import { Button, Checkbox, Column, Notice, Sheet, Text } from '@/components/ui';
 import { SchedulePicker } from '@/features/schedules/components/SchedulePicker';
 import { formatScheduleTime } from '@/features/schedules/scheduleLabels';
-import { describeError } from '@/shared/api/errors';
+import { describeWriteError } from '@/shared/api/errors';
 import { transferAppointments } from '../services/queue.service';
 import { MoveOutcome } from './MoveOutcome';
 
@@ -128,7 +128,7 @@ export function MoveSheet({
       {move.error && (
         <Notice
           tone="danger"
-          message={describeError(move.error, {
+          message={describeWriteError(move.error, {
             not_found: 'Some of these patients have already been moved or removed.',
           })}
         />
