@@ -30,18 +30,19 @@ const NOTIFEE_REPOSITORY = path.join(
   'android/libs',
 );
 
-/** Absolute, because the dev project re-exports this config from its own directory. */
-const resolveAsset = (fileName) => require.resolve(`./assets/${fileName}`);
+/** Relative to `projectRoot`, which differs when the dev project re-exports this config. */
+const resolveAsset = (projectRoot, fileName) =>
+  `./${path.relative(projectRoot, path.join(__dirname, 'assets', fileName))}`;
 
-/** @type {import('expo/config').ExpoConfig} */
-module.exports = {
+/** @returns {import('expo/config').ExpoConfig} */
+module.exports = ({ projectRoot }) => ({
   name: 'Turnwell',
   slug: 'turnwell',
   scheme: 'turnwell',
   version: require('./package.json').version,
   orientation: 'default',
   userInterfaceStyle: 'automatic',
-  icon: resolveAsset('icon.png'),
+  icon: resolveAsset(projectRoot, 'icon.png'),
   ios: {
     bundleIdentifier: 'app.turnwell',
     supportsTablet: true,
@@ -61,17 +62,17 @@ module.exports = {
     // Drafts of bookings hold patient names.
     allowBackup: false,
     adaptiveIcon: {
-      foregroundImage: resolveAsset('mark.png'),
-      monochromeImage: resolveAsset('mark.png'),
+      foregroundImage: resolveAsset(projectRoot, 'mark.png'),
+      monochromeImage: resolveAsset(projectRoot, 'mark.png'),
       backgroundColor: NAVY,
     },
   },
-  web: { output: 'single', favicon: resolveAsset('favicon.png'), themeColor: NAVY },
+  web: { output: 'single', favicon: resolveAsset(projectRoot, 'favicon.png'), themeColor: NAVY },
   plugins: [
     ['expo-router', { sitemap: false }],
     [
       'expo-splash-screen',
-      { image: resolveAsset('mark.png'), imageWidth: 200, backgroundColor: NAVY },
+      { image: resolveAsset(projectRoot, 'mark.png'), imageWidth: 200, backgroundColor: NAVY },
     ],
     [
       'expo-audio',
@@ -84,4 +85,4 @@ module.exports = {
     'expo-background-task',
     require.resolve('./plugins/withPushDelivery'),
   ],
-};
+});
