@@ -1,3 +1,4 @@
+import { readFile } from 'node:fs/promises';
 import { addDays, formatDate, getWeekday } from '@turnwell/domain';
 import {
   auditScreen,
@@ -36,7 +37,7 @@ async function createMondaySeries(clinic, weekCount) {
   return created;
 }
 
-test("an owner sets up a doctor's quarter in one form, then takes a week's leave", async ({
+test("an owner sets up a doctor's quarter in one form, takes a week's leave, and exports a report", async ({
   clinic,
   openDevice,
 }) => {
@@ -108,6 +109,18 @@ test("an owner sets up a doctor's quarter in one form, then takes a week's leave
   expect(schedulesAfterLeave.filter(({ bookedCount }) => bookedCount > 0)).toMatchObject([
     { id: mondayAfterLeave.id, bookedCount: 1 },
   ]);
+
+  await page.goto('/reports');
+  await getChoice(page, 'Range').click();
+  await getField(page, 'To').fill(getMonday(13));
+  await expect(getGroup(page, 'Cancelled')).toContainText('2');
+  const [download] = await Promise.all([
+    page.waitForEvent('download'),
+    getButton(page, 'Export CSV').click(),
+  ]);
+  expect(await readFile(await download.path(), 'utf8')).toMatch(
+    /Chloé Moreau.*Cancelled.*\r\n.*Amara Perera.*Booked/,
+  );
 });
 
 test('"this and following" changes only the edited fields, and lists what it left alone', async ({
