@@ -13,6 +13,7 @@ const PRODUCTION_PATHS = [
   './client/components',
   './client/constants',
   './client/features',
+  './client/patient-app',
   './client/shared',
 ];
 

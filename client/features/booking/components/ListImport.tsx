@@ -1,7 +1,13 @@
-import type { PatientList } from '@turnwell/domain/patient-list';
+import {
+  parsePatientFile,
+  parsePatientList,
+  PatientListError,
+  type PatientList,
+} from '@turnwell/domain/patient-list';
 import { useState, type ReactNode } from 'react';
 import { DISCARD_QUESTION } from '@/components/form';
 import { Button, Notice, Row, Sheet, TextField, useConfirmation } from '@/components/ui';
+import { pickListFile } from '../services/listFile';
 
 interface ListImportProps {
   isDisabled: boolean;
@@ -15,15 +21,13 @@ async function readList(
   onRead: ListImportProps['onRead'],
   pastedText?: string,
 ): Promise<string | undefined> {
-  const reader = await import('../services/listReader').catch(() => null);
-  if (!reader) return 'The list could not be read. Check your connection, then try again.';
   try {
-    const source = pastedText ?? (await reader.pickListFile());
-    if (typeof source === 'string') onRead(reader.parsePatientList(source));
-    else if (source) onRead(reader.parsePatientFile(source));
+    const source = pastedText ?? (await pickListFile());
+    if (typeof source === 'string') onRead(parsePatientList(source));
+    else if (source) onRead(parsePatientFile(source));
     return undefined;
   } catch (error) {
-    return error instanceof reader.PatientListError
+    return error instanceof PatientListError
       ? error.message
       : 'The file could not be opened. Save it on this device, then try again.';
   }

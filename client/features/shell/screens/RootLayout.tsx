@@ -1,37 +1,13 @@
-import { QueryClientProvider } from '@tanstack/react-query';
-import { Stack } from 'expo-router';
-import { StatusBar } from 'expo-status-bar';
 import type { ReactNode } from 'react';
-import { ToastHost, useColors } from '@/components/ui';
-import { useNotificationEffects } from '@/features/notifications/hooks/useNotificationEffects';
-import { useLiveClinicData } from '@/features/schedules/hooks/useLiveClinicData';
-import { queryClient } from '@/shared/api/queryClient';
-import { useCrashContext } from '@/shared/crash/useCrashContext';
 import { ClinicGate } from '../components/ClinicGate';
-import { useSessionEffects } from '../hooks/useSessionEffects';
-
-/** A component of its own, so that its subscriptions do not re-render the navigator. */
-function AppEffects(): null {
-  useSessionEffects();
-  useLiveClinicData();
-  useNotificationEffects();
-  useCrashContext();
-  return null;
-}
+import { RootStack } from './RootStack';
 
 export function RootLayout(): ReactNode {
-  const colors = useColors();
   return (
-    <QueryClientProvider client={queryClient}>
-      <StatusBar style="auto" />
-      <Stack
-        screenOptions={{ headerShown: false, contentStyle: { backgroundColor: colors.background } }}
-        screenLayout={({ route, children }) =>
-          route.name.startsWith('(staff)') ? <ClinicGate>{children}</ClinicGate> : children
-        }
-      />
-      <AppEffects />
-      <ToastHost />
-    </QueryClientProvider>
+    <RootStack
+      screenLayout={({ route, children }) =>
+        route.name.startsWith('(staff)') ? <ClinicGate>{children}</ClinicGate> : children
+      }
+    />
   );
 }

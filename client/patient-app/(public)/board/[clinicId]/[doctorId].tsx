@@ -1,0 +1,1 @@
+export { QueueBoardScreen as default } from '@/features/board/screens/QueueBoardScreen';

@@ -1,0 +1,1 @@
+export { FullAppRedirect as default } from '@/features/shell/screens/FullAppRedirect';

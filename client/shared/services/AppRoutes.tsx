@@ -1,0 +1,9 @@
+import './zodConfig';
+import { ExpoRoot } from 'expo-router';
+import type { ReactNode } from 'react';
+
+const routeContext = require.context('../../app');
+
+export function AppRoutes(): ReactNode {
+  return <ExpoRoot context={routeContext} />;
+}
