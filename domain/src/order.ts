@@ -38,7 +38,11 @@ export function listWaiting<Item extends OrderFields>(appointments: readonly Ite
 }
 
 export function findNext<Item extends OrderFields>(appointments: readonly Item[]): Item | null {
-  return listWaiting(appointments)[0] ?? null;
+  return appointments.reduce<Item | null>(
+    (first, item) =>
+      item.status === 'arrived' && (!first || compareAppointments(item, first) < 0) ? item : first,
+    null,
+  );
 }
 
 export function findNowServing<Item extends Pick<OrderFields, 'status'>>(

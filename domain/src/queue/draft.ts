@@ -126,8 +126,8 @@ export class QueueDraft {
       before: this.queue,
       after: { schedule: { ...this.schedule, bookedCount }, entries },
       createdEntries: [...this.createdNotesById].map(([id, note]) => ({
-        ...this.getEntry(id),
         note,
+        ...this.getEntry(id),
       })),
       updatedEntries: [...this.updatedIds].map((id) => this.getEntry(id)),
       deletedIds: this.deletedIds,

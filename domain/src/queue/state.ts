@@ -32,7 +32,7 @@ export interface StoredSchedule extends Omit<Schedule, keyof QueueSummary | 'exp
 
 /**
  * `entries` holds every arrived or in-consultation appointment and those that the action names.
- * Actions that book, transfer, undo or close also need every booked one.
+ * Booking a returning patient, transfer, undo and closing also need every booked one.
  */
 export interface Queue {
   schedule: StoredSchedule;

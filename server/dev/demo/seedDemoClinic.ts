@@ -7,7 +7,7 @@ import {
   requireFound,
   type Schedule,
 } from '@turnwell/domain';
-import { v7 as generateId } from 'uuid';
+import { generateId } from '../../src/shared/ids';
 import { users } from '../../src/models/account.model';
 import { staffMembers } from '../../src/models/staff.model';
 import { findCredentials } from '../../src/modules/auth/account.service';

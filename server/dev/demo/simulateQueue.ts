@@ -1,7 +1,7 @@
 import { randomInt } from 'node:crypto';
 import { DAY_MS, findNext, findNowServing, MINUTE_MS } from '@turnwell/domain';
 import * as actions from '@turnwell/domain/queue';
-import { v7 as generateId } from 'uuid';
+import { generateId } from '../../src/shared/ids';
 
 const ABSENCE_RATE = 0.08;
 const CANCELLATION_RATE = 0.05;

@@ -1,6 +1,6 @@
 import { OPEN_APPOINTMENT_STATUSES, type Appointment, type OrderFields } from '@turnwell/domain';
-import { sql, type SQL } from 'drizzle-orm';
-import { formatInstant } from './columns';
+import { sql } from 'drizzle-orm';
+import { aggregateRows, formatInstant } from './expressions';
 
 // These fragments expect the aliases `a` for appointments and `p` for patients.
 export const IS_APPOINTMENT_ACTIVE = sql`a.status in ('arrived', 'in_consultation')`;
@@ -23,18 +23,10 @@ export const APPOINTMENT_COLUMNS = sql`${SHARED_COLUMNS}, a.note, a.ticket_code 
   (select row_to_json(fields) from (
     select ${PATIENT_COLUMNS} from patients p where p.id = a.patient_id) fields) as patient`;
 
-/** The matching Appointments as one JSON array, which the driver parses faster than rows. */
-export function aggregateAppointments(condition: SQL): SQL {
-  return sql`(select coalesce(json_agg(appointment), '[]') from (
-    select ${APPOINTMENT_COLUMNS} from appointments a where ${condition}) appointment)`;
-}
-
 export type ActiveEntry = OrderFields & Pick<Appointment, 'id'>;
 
 /** The ActiveEntry list (waiting or in consultation) of the schedule aliased `s`. */
-export const ACTIVE_ENTRIES = sql`(
-  select coalesce(json_agg(entry), '[]') from (
+export const ACTIVE_ENTRIES = aggregateRows(sql`
     select a.id, a.token, a.status, a.priority, a.is_skipped as "isSkipped",
       a.queue_position as "queuePosition"
-    from appointments a where a.schedule_id = s.id and ${IS_APPOINTMENT_ACTIVE}
-  ) entry)`;
+    from appointments a where a.schedule_id = s.id and ${IS_APPOINTMENT_ACTIVE}`);

@@ -1,4 +1,4 @@
-import { sql, type SQL } from 'drizzle-orm';
+import { sql } from 'drizzle-orm';
 import { customType, uuid } from 'drizzle-orm/pg-core';
 
 export function parseInstant(text: string): string {
@@ -27,13 +27,3 @@ export const createdAtColumn = {
     .notNull()
     .default(sql`now()`),
 };
-
-/** The text of `parseInstant`, for a value that PostgreSQL puts into JSON. */
-export function formatInstant(value: SQL): SQL {
-  return sql`to_char(${value} at time zone interval '0', 'YYYY-MM-DD"T"HH24:MI:SS.MS"Z"')`;
-}
-
-/** `text` without case or accents, as a literal part of a LIKE pattern. */
-export function foldForLike(text: string): SQL {
-  return sql`regexp_replace(fold_text(${text}), '[\\\\%_]', '\\\\\\&', 'g')`;
-}

@@ -14,6 +14,7 @@ import {
   type StoredSchedule,
 } from '@turnwell/domain/queue';
 import { sql, type SQL } from 'drizzle-orm';
+import { formatInstant, formatWallTime } from './expressions';
 
 // These fragments expect the aliases of SCHEDULE_TABLES: `s`, `d` and `c`.
 export const SCHEDULE_TABLES = sql`schedules s
@@ -49,17 +50,22 @@ export function matchAccessibleSchedules(
 
 export type PublicScheduleRow = Omit<PublicSchedule, 'expectedResumeAt'> & DelayFields;
 
-export const PUBLIC_SCHEDULE_COLUMNS = sql`s.id, s.date, s.start_time as "startTime",
-  s.end_time as "endTime", s.status, s.delay_minutes as "delayMinutes",
-  s.delay_set_at as "delaySetAt", ${STARTS_AT} as "startsAt"`;
+export const PUBLIC_SCHEDULE_COLUMNS = sql`s.id, s.date, s.status,
+  ${formatWallTime(sql`s.start_time`)} as "startTime",
+  ${formatWallTime(sql`s.end_time`)} as "endTime", ${formatInstant(STARTS_AT)} as "startsAt",
+  s.delay_minutes as "delayMinutes", ${formatInstant(sql`s.delay_set_at`)} as "delaySetAt"`;
 
-export const STORED_SCHEDULE_COLUMNS = sql`${PUBLIC_SCHEDULE_COLUMNS}, ${ENDS_AT} as "endsAt",
+/** What both a board and the queue need beyond the public columns. */
+export const SCHEDULE_PROGRESS_COLUMNS = sql`s.version, ${formatInstant(ENDS_AT)} as "endsAt",
+  ${formatInstant(sql`s.last_called_at`)} as "lastCalledAt",
+  ${formatInstant(sql`s.announced_at`)} as "announcedAt"`;
+
+export const STORED_SCHEDULE_COLUMNS = sql`${PUBLIC_SCHEDULE_COLUMNS}, ${SCHEDULE_PROGRESS_COLUMNS},
   s.clinic_id as "clinicId", s.doctor_id as "doctorId", d.display_name as "doctorName",
   d.active as "isDoctorActive", s.series_id as "seriesId", s.capacity,
   s.booked_count as "bookedCount", s.status_note as "statusNote", s.next_token as "nextToken",
-  s.next_queue_position as "nextQueuePosition", s.last_called_at as "lastCalledAt",
-  s.announced_at as "announcedAt", s.closed_at as "closedAt", s.version,
-  s.updated_at as "updatedAt"`;
+  s.next_queue_position as "nextQueuePosition", ${formatInstant(sql`s.closed_at`)} as "closedAt",
+  ${formatInstant(sql`s.updated_at`)} as "updatedAt"`;
 
 export function toPublicSchedule(row: PublicScheduleRow): PublicSchedule {
   const { id, date, startTime, endTime, status, delayMinutes } = row;
@@ -77,5 +83,5 @@ export function toPublicSchedule(row: PublicScheduleRow): PublicSchedule {
 export function toSchedule(stored: StoredSchedule, summary: QueueSummary): Schedule {
   const { nextQueuePosition, delaySetAt, announcedAt, closedAt, isDoctorActive, ...fields } =
     stored;
-  return Object.assign(fields, summary, { expectedResumeAt: getExpectedResumeAt(stored) });
+  return { expectedResumeAt: getExpectedResumeAt(stored), ...summary, ...fields };
 }

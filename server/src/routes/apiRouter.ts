@@ -38,7 +38,7 @@ export function createApiRouter(context: ServerContext): Router {
     router[method](path, async (request: ApiRequest, response) => {
       if (response.locals.bodyError) throw response.locals.bodyError;
       const data = await controller(
-        { ...context, session: response.locals.session },
+        { session: response.locals.session, ...context },
         request,
         response,
       );

@@ -1,4 +1,5 @@
-import { hash, randomBytes, randomInt } from 'node:crypto';
+import { hash, randomBytes } from 'node:crypto';
+import { customAlphabet, random } from 'nanoid';
 
 const CROCKFORD_ALPHABET = '0123456789ABCDEFGHJKMNPQRSTVWXYZ';
 const ACCESS_CODE_LENGTH = 10;
@@ -9,18 +10,14 @@ export function generateSessionToken(): string {
 
 /** 128 random bits, as hexadecimal so that chat apps keep a link whole. */
 export function generateLinkKey(): string {
-  return randomBytes(16).toString('hex');
+  return Buffer.from(random(16)).toString('hex');
 }
 
 export function isLinkKey(text: string): boolean {
   return /^[0-9a-f]{32}$/.test(text);
 }
 
-export function generateAccessCode(): string {
-  const pickCharacter = (): string =>
-    CROCKFORD_ALPHABET.charAt(randomInt(CROCKFORD_ALPHABET.length));
-  return Array.from({ length: ACCESS_CODE_LENGTH }, pickCharacter).join('');
-}
+export const generateAccessCode = customAlphabet(CROCKFORD_ALPHABET, ACCESS_CODE_LENGTH);
 
 export function hashSecret(secret: string): string {
   return hash('sha256', secret);

@@ -9,7 +9,7 @@ import {
 } from '@turnwell/domain';
 import { sql } from 'drizzle-orm';
 import { APPOINTMENT_COLUMNS, IS_APPOINTMENT_OPEN } from '../../models/appointment.sql';
-import { formatInstant } from '../../models/columns';
+import { aggregateRows, formatInstant, formatWallTime } from '../../models/expressions';
 import {
   matchAccessibleSchedules,
   matchScheduleDate,
@@ -17,7 +17,7 @@ import {
 } from '../../models/schedule.sql';
 import type { ClinicScope, Member } from '../../shared/context';
 import type { Database } from '../../shared/database/connection';
-import { prepareStatement, runQuery } from '../../shared/database/statement';
+import { prepareSelection, runQuery } from '../../shared/database/statement';
 import { readPage, type PageQuery } from '../../shared/http/pagination';
 import { matchPatientSearch } from '../patients/patient.search';
 
@@ -26,7 +26,7 @@ export interface AppointmentQuery extends PageQuery {
   search?: string;
 }
 
-const selectDetail = prepareStatement<
+const selectDetail = prepareSelection<
   { clinicId: string; appointmentId: string },
   AppointmentDetail & { doctorId: string }
 >(
@@ -35,13 +35,12 @@ const selectDetail = prepareStatement<
       (select s.doctor_id from schedules s where s.id = a.schedule_id) as "doctorId",
       exists (select from appointments other
         where other.patient_id = a.patient_id and other.id <> a.id) as "hasOtherVisits",
-      (select coalesce(json_agg(event), '[]') from (
+      ${aggregateRows(sql`
         select e.id, e.appointment_id as "appointmentId", e.action, e.from_status as "fromStatus",
           e.to_status as "toStatus", e.priority, e.reason, ${formatInstant(sql`e.at`)} as at,
           e.by_user_id as "byUserId", coalesce(
             (select display_name from users where id = e.by_user_id), 'System') as "byDisplayName"
-        from appointment_events e where e.appointment_id = a.id order by e.sequence
-      ) event) as events
+        from appointment_events e where e.appointment_id = a.id order by e.sequence`)} as events
     from appointments a
     where a.id = ${sql.placeholder('appointmentId')} and a.clinic_id = ${sql.placeholder('clinicId')}`,
 );
@@ -85,8 +84,8 @@ export function searchAppointments(
       db,
       sql`select ${APPOINTMENT_COLUMNS},
           json_build_object('doctorName', d.display_name, 'date', s.date, 'status', s.status,
-            'startTime', to_char(s.start_time, 'HH24:MI'),
-            'endTime', to_char(s.end_time, 'HH24:MI')) as schedule
+            'startTime', ${formatWallTime(sql`s.start_time`)},
+            'endTime', ${formatWallTime(sql`s.end_time`)}) as schedule
         from ${SCHEDULE_TABLES} join appointments a on a.schedule_id = s.id
         where ${matchAccessibleSchedules(member)} and ${matchScheduleDate(member.timezone, date)}
           and (select ${isMatch} from patients p where p.id = a.patient_id)

@@ -39,7 +39,7 @@ export function changeAppointmentStatus(
       saveUndoSnapshot(transaction.db, scope.member.userId, change),
       readAppointmentDetail(transaction.db, scope.member, appointmentId),
     ]);
-    return { ...detail, actionId };
+    return { actionId, ...detail };
   });
 }
 

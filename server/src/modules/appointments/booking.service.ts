@@ -1,8 +1,8 @@
 import type { BookingResult } from '@turnwell/domain';
 import type { BookingRow } from '@turnwell/domain/inputs';
 import { bookAppointments } from '@turnwell/domain/queue';
-import { v7 as generateId } from 'uuid';
 import type { ClinicScope } from '../../shared/context';
+import { generateId } from '../../shared/ids';
 import { insertPatients, lockBookablePatients } from '../patients/patient.store';
 import { readAppointments } from '../queue/queue.reader';
 import { runScheduleTransaction } from '../queue/queue.transaction';
@@ -25,7 +25,11 @@ export function bookBatch(
     hasArrived: row.hasArrived ?? false,
   }));
 
-  return runScheduleTransaction(scope, { scheduleIds: [scheduleId] }, async (transaction) => {
+  const returningIds = rows.flatMap(({ patientId }) => patientId ?? []);
+  // Only a returning patient can already be booked.
+  const selection = { scheduleIds: [scheduleId], omitsBooked: returningIds.length === 0 };
+
+  return runScheduleTransaction(scope, selection, async (transaction) => {
     const { db, now } = transaction;
     const queue = transaction.getQueue(scheduleId);
     const record = fingerprint && (await findBookingRecord(db, fingerprint));
@@ -36,16 +40,12 @@ export function bookBatch(
       };
     }
 
-    await lockBookablePatients(
-      db,
-      member,
-      rows.flatMap(({ patientId }) => patientId ?? []),
-    );
+    await lockBookablePatients(db, member, returningIds);
     const { change, rejected } = bookAppointments(queue, candidates, now);
     const appointmentIds = change.createdEntries.map(({ id }) => id);
     const newPatients = candidates
       .filter(({ row, appointmentId }) => !row.patientId && appointmentIds.includes(appointmentId))
-      .map(({ row, patientId }) => ({ ...row, id: patientId }));
+      .map(({ row, patientId }) => ({ id: patientId, ...row }));
 
     const [, , , created] = await Promise.all([
       insertPatients(db, member, newPatients),

@@ -3,7 +3,7 @@ import { eq, sql } from 'drizzle-orm';
 import { sessions } from '../../models/account.model';
 import type { Session, UserScope } from '../../shared/context';
 import type { Database } from '../../shared/database/connection';
-import { prepareStatement, runQuery } from '../../shared/database/statement';
+import { prepareSelection, runQuery } from '../../shared/database/statement';
 import { generateSessionToken, hashSecret } from '../../shared/secrets';
 
 export const IS_SESSION_EXPIRED = sql`sessions.last_used_at <= now() - interval '14 days'`;
@@ -11,7 +11,7 @@ export const IS_SESSION_EXPIRED = sql`sessions.last_used_at <= now() - interval 
 export const HAS_ACCESS = sql<boolean>`(users.can_create_clinic or exists (
   select from staff_members other where other.user_id = users.id and other.status = 'active'))`;
 
-const selectSession = prepareStatement<
+const selectSession = prepareSelection<
   { tokenHash: string; clinicId: string | null },
   Session & { isRenewalDue: boolean }
 >(

@@ -4,14 +4,14 @@ import { sql, type SQL } from 'drizzle-orm';
 import { ACTIVE_ENTRIES, type ActiveEntry } from '../../models/appointment.sql';
 import {
   CLINIC_TODAY,
-  ENDS_AT,
   matchTodaysSchedules,
   PUBLIC_SCHEDULE_COLUMNS,
+  SCHEDULE_PROGRESS_COLUMNS,
   toPublicSchedule,
   type PublicScheduleRow,
 } from '../../models/schedule.sql';
 import type { Database } from '../../shared/database/connection';
-import { prepareStatement, type Statement } from '../../shared/database/statement';
+import { prepareSelection, type Statement } from '../../shared/database/statement';
 
 export interface ClinicVisibility {
   isPublic: boolean;
@@ -34,15 +34,14 @@ const NEXT_TOKEN_COUNT = 3;
 /** A BoardRow, from the aliases `s`, `d` and `c`. No column holds patient data. */
 export const BOARD_COLUMNS = sql`c.id as "clinicId", c.name as "clinicName", c.timezone, c.language,
   d.id as "doctorId", d.display_name as "doctorName", d.room, ${PUBLIC_SCHEDULE_COLUMNS},
-  ${ENDS_AT} as "endsAt", s.last_called_at as "lastCalledAt", s.announced_at as "announcedAt",
-  s.version, ${ACTIVE_ENTRIES} as entries`;
+  ${SCHEDULE_PROGRESS_COLUMNS}, ${ACTIVE_ENTRIES} as entries`;
 
 /** The joins are outer: `id` is null in a row without a schedule, and `doctorId` without a doctor. */
 function prepareBoardSelection<Parameters extends { clinicId: string }>(
   name: string,
   doctorCondition: SQL,
 ): Statement<Parameters, BoardRow & ClinicVisibility & { isDoctorActive: boolean }> {
-  return prepareStatement(
+  return prepareSelection(
     name,
     sql`select ${BOARD_COLUMNS}, c.is_public as "isPublic", c.display_key as "displayKey",
         d.active as "isDoctorActive"

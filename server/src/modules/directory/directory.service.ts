@@ -6,7 +6,7 @@ import {
   type PublicSchedule,
 } from '@turnwell/domain';
 import { sql } from 'drizzle-orm';
-import { foldForLike } from '../../models/columns';
+import { foldForLike } from '../../models/expressions';
 import {
   CLINIC_TODAY,
   ENDS_AT,
@@ -18,7 +18,7 @@ import {
   type PublicScheduleRow,
 } from '../../models/schedule.sql';
 import type { Database } from '../../shared/database/connection';
-import { prepareStatement, runQuery } from '../../shared/database/statement';
+import { prepareSelection, runQuery } from '../../shared/database/statement';
 import { readPage, type PageQuery } from '../../shared/http/pagination';
 
 interface ClinicDoctorRow
@@ -29,7 +29,7 @@ interface ClinicDoctorRow
 }
 
 // A doctor's next schedule is the earliest open one that is under way or ahead, else one of today's.
-const selectClinicDoctors = prepareStatement<{ clinicId: string }, ClinicDoctorRow>(
+const selectClinicDoctors = prepareSelection<{ clinicId: string }, ClinicDoctorRow>(
   'select_public_clinic',
   sql`with todays as materialized (
       select s.* from clinics c, lateral (

@@ -18,7 +18,7 @@ import { sql } from 'drizzle-orm';
 import { IS_APPOINTMENT_OPEN } from '../../models/appointment.sql';
 import { SCHEDULE_TABLES } from '../../models/schedule.sql';
 import type { ClinicScope } from '../../shared/context';
-import { prepareStatement } from '../../shared/database/statement';
+import { prepareSelection } from '../../shared/database/statement';
 import { BOARD_COLUMNS, type BoardRow } from '../board/board.reader';
 import { buildEstimateColumns } from './estimate.sql';
 
@@ -28,7 +28,7 @@ export interface EstimateRow extends BoardRow {
   firstVisitTokens: number[];
 }
 
-const selectSchedule = prepareStatement<
+const selectSchedule = prepareSelection<
   { clinicId: string; scheduleId: string },
   EstimateRow & { bookedTokens: number[] }
 >(

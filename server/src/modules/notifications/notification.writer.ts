@@ -26,7 +26,7 @@ export async function writeNotifications(
   messages: NotificationMessage[],
 ): Promise<BusEvent[]> {
   if (messages.length === 0) return [];
-  return insertNotifications(db, { ...actor, messages: JSON.stringify(messages) });
+  return insertNotifications(db, { messages: JSON.stringify(messages), ...actor });
 }
 
 export function writeQueueNotifications(

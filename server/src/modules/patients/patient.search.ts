@@ -1,6 +1,6 @@
 import { extractDigits, isPhoneText } from '@turnwell/domain';
 import { sql, type SQL } from 'drizzle-orm';
-import { foldForLike } from '../../models/columns';
+import { foldForLike } from '../../models/expressions';
 
 const MIN_PHONE_SUFFIX_LENGTH = 4;
 const MIN_NATIONAL_NUMBER_LENGTH = 7;

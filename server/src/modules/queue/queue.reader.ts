@@ -10,28 +10,28 @@ import {
 } from '@turnwell/domain';
 import { summarizeQueue, type Queue, type StoredSchedule } from '@turnwell/domain/queue';
 import { sql } from 'drizzle-orm';
-import { aggregateAppointments } from '../../models/appointment.sql';
+import { APPOINTMENT_COLUMNS } from '../../models/appointment.sql';
+import { aggregateRows } from '../../models/expressions';
 import { SCHEDULE_TABLES, STORED_SCHEDULE_COLUMNS, toSchedule } from '../../models/schedule.sql';
 import type { ClinicScope } from '../../shared/context';
 import type { Database } from '../../shared/database/connection';
-import { prepareStatement } from '../../shared/database/statement';
+import { prepareSelection } from '../../shared/database/statement';
 
-const selectAppointments = prepareStatement<
-  { appointmentIds: string[] },
-  { appointments: Appointment[] }
->(
+const selectAppointments = prepareSelection<{ appointmentIds: string[] }, Appointment>(
   'select_appointments',
-  sql`select ${aggregateAppointments(sql`a.id = any(${sql.placeholder('appointmentIds')})`)} as appointments`,
+  sql`select ${APPOINTMENT_COLUMNS} from appointments a
+    where a.id = any(${sql.placeholder('appointmentIds')})`,
 );
 
 // One statement, so that `version` and the appointments come from the same snapshot.
-const selectScheduleDetail = prepareStatement<
+const selectScheduleDetail = prepareSelection<
   { clinicId: string; scheduleId: string },
   StoredSchedule & { appointments: Appointment[] }
 >(
   'select_schedule_detail',
   sql`select ${STORED_SCHEDULE_COLUMNS},
-      ${aggregateAppointments(sql`a.schedule_id = s.id`)} as appointments
+      ${aggregateRows(sql`select ${APPOINTMENT_COLUMNS} from appointments a
+        where a.schedule_id = s.id`)} as appointments
     from ${SCHEDULE_TABLES}
     where s.id = ${sql.placeholder('scheduleId')} and s.clinic_id = ${sql.placeholder('clinicId')}`,
 );
@@ -42,10 +42,8 @@ export async function readAppointments(
   appointmentIds: string[],
 ): Promise<Appointment[]> {
   if (appointmentIds.length === 0) return [];
-  const [row] = await selectAppointments(db, { appointmentIds });
-  const appointmentsById = new Map(
-    row?.appointments.map((appointment) => [appointment.id, appointment]),
-  );
+  const rows = await selectAppointments(db, { appointmentIds });
+  const appointmentsById = new Map(rows.map((appointment) => [appointment.id, appointment]));
   return appointmentIds.flatMap((id) => appointmentsById.get(id) ?? []);
 }
 

@@ -57,7 +57,7 @@ function createUndoableService<Input>(
           saveAndReadState(transaction, change),
           saveUndoSnapshot(transaction.db, scope.member.userId, change),
         ]);
-        return { ...state, actionId };
+        return { actionId, ...state };
       },
     );
 }

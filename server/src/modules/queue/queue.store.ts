@@ -7,7 +7,11 @@ import {
 } from '../../models/appointment.sql';
 import { SCHEDULE_TABLES, STORED_SCHEDULE_COLUMNS } from '../../models/schedule.sql';
 import type { Database } from '../../shared/database/connection';
-import { prepareStatement, type Statement } from '../../shared/database/statement';
+import {
+  prepareSelection,
+  prepareStatement,
+  type Statement,
+} from '../../shared/database/statement';
 import { generateLinkKey } from '../../shared/secrets';
 
 export interface QueueSelection {
@@ -29,7 +33,7 @@ const { placeholder } = sql;
 const SELECTED_SCHEDULE_IDS = sql`coalesce(${placeholder('scheduleIds')}::uuid[],
   array(select schedule_id from appointments where id = any(${placeholder('appointmentIds')})))`;
 
-const lockSchedules = prepareStatement<SelectionParameters, StoredSchedule>(
+const lockSchedules = prepareSelection<SelectionParameters, StoredSchedule>(
   'lock_schedules',
   sql`select ${STORED_SCHEDULE_COLUMNS} from ${SCHEDULE_TABLES}
     where s.id = any(${SELECTED_SCHEDULE_IDS}) and s.clinic_id = ${placeholder('clinicId')}
@@ -40,7 +44,7 @@ function prepareEntrySelection(
   name: string,
   condition: SQL,
 ): Statement<SelectionParameters, QueueEntry> {
-  return prepareStatement(
+  return prepareSelection(
     name,
     sql`select ${QUEUE_ENTRY_COLUMNS} from appointments a
       where a.schedule_id = any(${SELECTED_SCHEDULE_IDS}) and ${condition}
@@ -136,21 +140,21 @@ export function writeQueueChange(
   change: QueueChange,
 ): Promise<unknown> {
   const { after, createdEntries, updatedEntries, deletedIds, events } = change;
-  const newEntries = createdEntries.map((entry) => ({ ...entry, ticketCode: generateLinkKey() }));
+  const newEntries = createdEntries.map((entry) => ({ ticketCode: generateLinkKey(), ...entry }));
   return Promise.all([
     newEntries.length > 0 &&
       insertEntries(transaction, {
-        ...after.schedule,
         userId,
         entries: JSON.stringify(newEntries),
+        ...after.schedule,
       }),
     deletedIds.length > 0 && deleteEntries(transaction, { deletedIds }),
     updateQueue(transaction, {
-      ...after.schedule,
       userId,
       entries: JSON.stringify(updatedEntries),
       entryIds: updatedEntries.map(({ id }) => id),
       events: JSON.stringify(events),
+      ...after.schedule,
     }),
   ]);
 }

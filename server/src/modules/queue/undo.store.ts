@@ -1,9 +1,9 @@
 import { createUndoSnapshot, type QueueChange, type UndoSnapshot } from '@turnwell/domain/queue';
 import { and, eq, sql } from 'drizzle-orm';
-import { v7 as generateId } from 'uuid';
 import { undoSnapshots } from '../../models/schedule.model';
 import type { Database } from '../../shared/database/connection';
 import { prepareStatement } from '../../shared/database/statement';
+import { generateId } from '../../shared/ids';
 
 interface SnapshotKey {
   actionId: string;

@@ -24,12 +24,9 @@ interface ReportRow {
 }
 
 async function readReport({ db, member }: ClinicScope, condition: SQL): Promise<ReportRow> {
-  const [, [row]] = await runTransaction(db, (transaction) =>
-    Promise.all([
-      // JIT compilation of this query takes longer than its execution.
-      runQuery(transaction, sql`set local jit = off`),
-      runQuery<ReportRow>(transaction, buildReportQuery(condition, member.timezone)),
-    ]),
+  // A transaction turns off JIT compilation, which takes longer than this query's execution.
+  const [row] = await runTransaction(db, (transaction) =>
+    runQuery<ReportRow>(transaction, buildReportQuery(condition, member.timezone)),
   );
   return requireFound(row, 'Report');
 }

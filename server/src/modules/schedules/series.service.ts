@@ -15,9 +15,9 @@ import {
 } from '@turnwell/domain/inputs';
 import { editSeries } from '@turnwell/domain/queue';
 import { and, eq, gte } from 'drizzle-orm';
-import { v7 as generateId } from 'uuid';
 import { schedules } from '../../models/schedule.model';
 import type { ClinicScope } from '../../shared/context';
+import { generateId } from '../../shared/ids';
 import type { Database } from '../../shared/database/connection';
 import { lockDoctor } from '../doctors/doctor.service';
 import { describeAssignment } from '../notifications/notification.messages';

@@ -3,13 +3,13 @@ import { sql } from 'drizzle-orm';
 import { IS_APPOINTMENT_ACTIVE } from '../../models/appointment.sql';
 import { DATE_ENDS_AT, SCHEDULE_TABLES } from '../../models/schedule.sql';
 import type { Database } from '../../shared/database/connection';
-import { prepareStatement } from '../../shared/database/statement';
+import { prepareSelection } from '../../shared/database/statement';
 import { isLinkKey } from '../../shared/secrets';
 import { BOARD_COLUMNS, toBoard } from '../board/board.reader';
 import { computeTimeEstimate, type EstimateRow } from '../estimates/estimate.service';
 import { buildEstimateColumns } from '../estimates/estimate.sql';
 
-const selectTicket = prepareStatement<
+const selectTicket = prepareSelection<
   { ticketCode: string },
   EstimateRow & { token: number; appointmentStatus: AppointmentStatus }
 >(

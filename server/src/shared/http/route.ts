@@ -95,6 +95,6 @@ export function defineClinicRoute({
     if (permission && !hasPermission(member.role, permission)) {
       throw new DomainError('forbidden', `Role ${member.role} lacks permission ${permission}`);
     }
-    return { ...scope, member };
+    return { member, ...scope };
   });
 }

@@ -21,6 +21,8 @@ export interface BusSubscriber {
 }
 
 const CHANNEL = 'turnwell_events';
+/** The pause after a NOTIFY statement. Under load, the events of one pause share the next. */
+const FLUSH_INTERVAL_MS = 10;
 const RECONNECT_DELAY_MS = 500;
 /**
  * Their sum is below the pool's query timeout, so a stall that leaves a commit's outcome unknown
@@ -133,7 +135,7 @@ export class EventBus {
     }
   }
 
-  /** Events that arrive during one round trip share the next. After a failure they stay pending. */
+  /** After a failure, the events stay pending. */
   private async flushEvents(client: pg.Client): Promise<void> {
     try {
       do {
@@ -144,6 +146,7 @@ export class EventBus {
           values: [payloads],
         });
         this.pendingEvents.splice(0, payloads.length);
+        await delay(FLUSH_INTERVAL_MS);
       } while (this.pendingEvents.length > 0);
     } catch (error) {
       this.closeBrokenClient(client, error);
