@@ -3,6 +3,6 @@ export * from '../../support/postgresCluster';
 export * from './boards';
 export * from './consistency';
 export * from './loadBalancer';
-export * from './locks';
+export * from '../../support/locks';
 export * from './runMode';
 export * from './workload';

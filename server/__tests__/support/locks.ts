@@ -1,5 +1,5 @@
 import { expect, onTestFinished } from 'vitest';
-import { connectClient } from '../../../src/shared/database/migrate';
+import { connectClient } from '../../src/shared/database/migrate';
 
 /** Runs `statement` in a transaction that stays open, and returns a function that ends it. */
 export async function holdLock({ settings }, statement) {
