@@ -1,5 +1,6 @@
 import { once } from 'node:events';
 import { get } from 'node:http';
+import { text as readText } from 'node:stream/consumers';
 import Papa from 'papaparse';
 import { expect, test } from 'vitest';
 import { createClinic, expectFailure, expectFieldError, startTestServer } from '#support';
@@ -99,22 +100,49 @@ test('only an owner exports, and a refused export is not recorded', async () => 
   expect((await owner.get('/activity')).items).toEqual([]);
 });
 
-test('a date is read only when its chunk is requested, and no connection is held meanwhile', async () => {
+/** Starts an export of two dates with one appointment each, and consumes the first date's chunk. */
+async function startPartialExport() {
   const { id, owner, addSchedule, addAppointments } = await createClinic(server);
-  await addAppointments(await addSchedule({ date: DATE }), [{ name: 'First date' }]);
+  const toDate = '2025-03-11';
+  const [first] = await addAppointments(await addSchedule({ date: DATE }), [
+    { name: 'First date' },
+  ]);
+  const [second] = await addAppointments(await addSchedule({ date: toDate }), [
+    { name: 'Second date' },
+  ]);
   const scope = {
     ...server.context,
     member: { clinicId: id, userId: owner.userId, role: 'owner' },
   };
-  const chunks = await exportAppointments(scope, { fromDate: DATE, toDate: '2025-03-11' });
+  const chunks = await exportAppointments(scope, { fromDate: DATE, toDate });
   await chunks.next();
   expect((await chunks.next()).value).toContain('First date');
+  return { owner, chunks, appointments: [first, second] };
+}
 
+test('a date is read only when its chunk is requested, and no connection is held meanwhile', async () => {
+  const { owner, chunks, appointments } = await startPartialExport();
   const pool = server.context.db.$client;
   await expect.poll(() => pool.totalCount - pool.idleCount).toBe(0);
-  await addAppointments(await addSchedule({ date: '2025-03-11' }), [{ name: 'Second date' }]);
-  expect((await chunks.next()).value).toContain('Second date');
+  await owner.patch(`/appointments/${appointments[1].id}`, { name: 'Corrected name' });
+  expect((await chunks.next()).value).toContain('Corrected name');
 });
+
+test.each([
+  ['later', 0, 1],
+  ['earlier', 1, 0],
+])(
+  'an appointment transferred to the %s date during a download is exported once',
+  async (_direction, sourceIndex, targetIndex) => {
+    const { owner, chunks, appointments } = await startPartialExport();
+    const { id, scheduleId } = appointments[sourceIndex];
+    await owner.post(`/schedules/${scheduleId}/transfer`, {
+      appointmentIds: [id],
+      targetScheduleId: appointments[targetIndex].scheduleId,
+    });
+    expect((await readText(chunks)).match(/\w+ date/g)).toEqual(['Second date']);
+  },
+);
 
 test('an aborted download is recorded and logs no error', async () => {
   const clinic = await createClinic(server);
