@@ -5,7 +5,18 @@ import {
   type NotificationPage,
 } from '@turnwell/domain';
 import type { DeviceInput } from '@turnwell/domain/inputs';
-import { and, desc, eq, getTableColumns, lte, ne, not, sql, type SQL } from 'drizzle-orm';
+import {
+  and,
+  desc,
+  eq,
+  getTableColumns,
+  lte,
+  ne,
+  not,
+  sql,
+  type Column,
+  type SQL,
+} from 'drizzle-orm';
 import { deviceRegistrations } from '../../models/account.model';
 import { notifications } from '../../models/notification.model';
 import type { UserScope } from '../../shared/context';
@@ -16,7 +27,7 @@ const { sequence, ...notificationColumns } = getTableColumns(notifications);
 const { sessionId, ...deviceColumns } = getTableColumns(deviceRegistrations);
 
 /** The user's notifications from clinics in which they are still active. */
-function matchVisible(userId: string, condition: SQL): SQL | undefined {
+function matchVisible(userId: string | Column, condition: SQL): SQL | undefined {
   const isMember = sql`${notifications.clinicId} = any(array(
     select m.clinic_id from staff_members m where m.user_id = ${userId} and m.status = 'active'))`;
   return and(eq(notifications.userId, userId), isMember, condition);
@@ -76,8 +87,11 @@ export function listPushDeliveries(
   return db
     .select({ sessionId, notification: notificationColumns })
     .from(notifications)
-    .innerJoin(deviceRegistrations, eq(deviceColumns.userId, notifications.userId))
-    .where(and(eq(notifications.id, notificationId), deviceColumns.enabled));
+    .innerJoin(
+      deviceRegistrations,
+      matchVisible(deviceColumns.userId, eq(deviceColumns.enabled, true)),
+    )
+    .where(eq(notifications.id, notificationId));
 }
 
 /** A push token belongs to one session at a time: the one that registered it last. */

@@ -1,5 +1,6 @@
 import { beforeEach, expect, test } from 'vitest';
 import { connectSocket, createClinic, expectFailure, signIn, startTestServer } from '#support';
+import { listPushDeliveries } from '../notification.service';
 
 const server = await startTestServer();
 let clinic, members, path, appointments;
@@ -114,4 +115,13 @@ test('push goes only to sessions with an enabled registration', async () => {
   await sockets[1].joinRoom(`clinic:${clinic.id}`);
   expect(sockets[1].listPayloads('notification:created')).toHaveLength(1);
   expect(sockets[1].listPayloads('push:message')).toEqual([]);
+});
+
+test('a notification saved before a removal is not pushed after it', async () => {
+  const { api, staffId } = members.doctor;
+  await api.put('/me/device', { pushToken: 'doctor-token', platform: 'ios', enabled: true });
+  const [{ id }] = (await api.get('/notifications')).items;
+  expect(await listPushDeliveries(server.context.db, id)).toHaveLength(1);
+  await members.owner.delete(`/staff/${staffId}`);
+  expect(await listPushDeliveries(server.context.db, id)).toEqual([]);
 });
