@@ -17,13 +17,14 @@ import { sql, type SQL } from 'drizzle-orm';
 import { formatInstant, formatWallTime } from './expressions';
 
 // These fragments expect the aliases of SCHEDULE_TABLES: `s`, `d` and `c`.
-export const SCHEDULE_TABLES = sql`schedules s
-  join doctors d on d.id = s.doctor_id
+export const SCHEDULE_JOINS = sql`join doctors d on d.id = s.doctor_id
   join clinics c on c.id = s.clinic_id`;
+export const SCHEDULE_TABLES = sql`schedules s ${SCHEDULE_JOINS}`;
 
 export const CLINIC_TODAY = sql`(now() at time zone c.timezone)::date`;
-export const STARTS_AT = sql`((s.date + s.start_time) at time zone c.timezone)`;
 export const ENDS_AT = sql`((s.date + (s.end_time < s.start_time)::int + s.end_time) at time zone c.timezone)`;
+/** A start time in a daylight-saving gap is shifted forward, possibly past the end time. */
+export const STARTS_AT = sql`least((s.date + s.start_time) at time zone c.timezone, ${ENDS_AT})`;
 export const DATE_ENDS_AT = sql`((s.date + 1)::timestamp at time zone c.timezone)`;
 export const IS_SCHEDULE_OPEN = sql`s.status in ${OPEN_SCHEDULE_STATUSES}`.inlineParams();
 

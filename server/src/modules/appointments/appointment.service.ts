@@ -2,15 +2,11 @@ import type { AppointmentDetail, AppointmentStatus, Undoable } from '@turnwell/d
 import type { AppointmentUpdateInput, PriorityInput } from '@turnwell/domain/inputs';
 import * as actions from '@turnwell/domain/queue';
 import { eq } from 'drizzle-orm';
-import { v7 as generateId } from 'uuid';
 import { appointments } from '../../models/appointment.model';
 import type { ClinicScope } from '../../shared/context';
-import {
-  deleteUnusedPatient,
-  insertPatients,
-  listPatientScheduleIds,
-  updatePatient,
-} from '../patients/patient.store';
+import { generateId } from '../../shared/ids';
+import { deleteUnusedPatient, insertPatients, updatePatient } from '../patients/patient.store';
+import { runPatientTransaction } from '../patients/patient.transaction';
 import { runScheduleTransaction, type ScheduleTransaction } from '../queue/queue.transaction';
 import { saveUndoSnapshot } from '../queue/undo.store';
 import { readAppointmentDetail } from './appointment.reader';
@@ -63,7 +59,7 @@ export function deleteAppointment(scope: ClinicScope, appointmentId: string): Pr
     await transaction.saveChanges([
       actions.deleteAppointment(queue, appointmentId, transaction.now),
     ]);
-    await deleteUnusedPatient(transaction.db, patientId);
+    await deleteUnusedPatient(transaction.db, scope.member.clinicId, patientId);
   });
 }
 
@@ -73,13 +69,10 @@ export async function updateAppointment(
   { note, isDifferentPerson, ...patientChanges }: AppointmentUpdateInput,
 ): Promise<AppointmentDetail> {
   const { member } = scope;
-  // A correction shows on every schedule that lists the patient, so each of their versions rises.
   const unlocked = await readAppointmentDetail(scope.db, member, appointmentId);
-  const scheduleIds = await listPatientScheduleIds(scope.db, unlocked.patientId);
-
-  return runScheduleTransaction(
+  return runPatientTransaction(
     scope,
-    { scheduleIds, appointmentIds: [appointmentId], omitsBooked: true },
+    { patientId: unlocked.patientId, appointmentIds: [appointmentId] },
     async (transaction) => {
       const { db, now, queues } = transaction;
       const queue = transaction.getAppointmentQueue(appointmentId);
@@ -93,6 +86,7 @@ export async function updateAppointment(
       else await updatePatient(db, member, patient, patientChanges);
       if (note !== undefined)
         await db.update(appointments).set({ note }).where(eq(appointments.id, appointmentId));
+      // A correction shows on every schedule that lists the patient, so each version is incremented.
       const otherQueues = isNewPatient ? [] : queues.filter((other) => other !== queue);
       await transaction.saveChanges([change, ...otherQueues.map(actions.raiseVersion)]);
       return readAppointmentDetail(db, member, appointmentId);

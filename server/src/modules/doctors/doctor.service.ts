@@ -3,9 +3,10 @@ import type { DoctorInput } from '@turnwell/domain/inputs';
 import { and, eq, getTableColumns, sql, type SQL } from 'drizzle-orm';
 import { APPOINTMENT_SCHEDULE_REFERENCE } from '../../models/appointment.model';
 import { doctors } from '../../models/clinic.model';
+import { schedules } from '../../models/schedule.model';
 import { STAFF_DOCTOR_REFERENCE } from '../../models/staff.model';
 import type { ClinicScope } from '../../shared/context';
-import type { Database } from '../../shared/database/connection';
+import { runTransaction, type Database } from '../../shared/database/connection';
 import { mapViolation } from '../../shared/database/errors';
 import { readPage, type PageQuery } from '../../shared/http/pagination';
 
@@ -90,10 +91,20 @@ export async function updateDoctor(
 }
 
 export async function deleteDoctor(scope: ClinicScope, doctorId: string): Promise<void> {
-  const rows = await scope.db
-    .delete(doctors)
-    .where(matchDoctor(scope.member.clinicId, doctorId))
-    .returning(doctorColumns)
+  const { clinicId } = scope.member;
+  const rows = await runTransaction(scope.db, async (transaction) => {
+    // Schedule edits lock schedules before doctors; the cascade alone would lock in reverse order.
+    await transaction
+      .select({ id: schedules.id })
+      .from(schedules)
+      .where(and(eq(schedules.clinicId, clinicId), eq(schedules.doctorId, doctorId)))
+      .orderBy(schedules.id)
+      .for('no key update');
+    return transaction
+      .delete(doctors)
+      .where(matchDoctor(clinicId, doctorId))
+      .returning(doctorColumns);
+  })
     .catch(
       mapViolation(
         APPOINTMENT_SCHEDULE_REFERENCE,

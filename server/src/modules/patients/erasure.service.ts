@@ -11,8 +11,8 @@ import { patients } from '../../models/patient.model';
 import type { ClinicScope } from '../../shared/context';
 import { runQuery } from '../../shared/database/statement';
 import { recordActivity } from '../activity/activity.service';
-import { runScheduleTransaction } from '../queue/queue.transaction';
-import { listPatientScheduleIds, matchAccessiblePatients } from './patient.store';
+import { matchAccessiblePatients } from './patient.store';
+import { runPatientTransaction } from './patient.transaction';
 
 const ERASED_FIELDS = {
   name: ERASED_PATIENT_NAME,
@@ -26,12 +26,11 @@ const ERASED_FIELDS = {
 /** Removes the patient's fields, notes and reasons. Appointments, events and their times stay. */
 export async function erasePatient(scope: ClinicScope, patientId: string): Promise<void> {
   const { member } = scope;
-  const scheduleIds = await listPatientScheduleIds(scope.db, patientId);
-  await runScheduleTransaction(scope, { scheduleIds, omitsBooked: true }, async (transaction) => {
+  await runPatientTransaction(scope, { patientId }, async (transaction) => {
     const { db, now, queues } = transaction;
     const [patient] = await runQuery<object>(
       db,
-      sql`select from patients p where p.id = ${patientId} and ${matchAccessiblePatients(member)} for update`,
+      sql`select from patients p where p.id = ${patientId} and ${matchAccessiblePatients(member)}`,
     );
     requireFound(patient, 'Patient');
 

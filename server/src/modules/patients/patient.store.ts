@@ -97,15 +97,29 @@ export async function lockBookablePatients(
     throw new DomainError('not_found', 'Patient of rows[].patientId not found');
 }
 
-export async function deleteUnusedPatient(db: Database, patientId: string): Promise<void> {
-  const isPatient = eq(patients.id, patientId);
-  // Waits for concurrent bookings of the patient, so that the next statement sees them.
-  await db.select({ id: patients.id }).from(patients).where(isPatient).for('update');
+/** Waits for concurrent bookings of the patient, so that the next statement sees them. */
+export async function lockPatient(
+  db: Database,
+  clinicId: string,
+  patientId: string,
+): Promise<void> {
+  await runQuery(
+    db,
+    sql`select from patients where id = ${patientId} and clinic_id = ${clinicId} for update`,
+  );
+}
+
+export async function deleteUnusedPatient(
+  db: Database,
+  clinicId: string,
+  patientId: string,
+): Promise<void> {
+  await lockPatient(db, clinicId, patientId);
   await db
     .delete(patients)
     .where(
       and(
-        isPatient,
+        eq(patients.id, patientId),
         notExists(db.select().from(appointments).where(eq(appointments.patientId, patientId))),
       ),
     );

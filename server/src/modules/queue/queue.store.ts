@@ -5,7 +5,7 @@ import {
   IS_APPOINTMENT_OPEN,
   QUEUE_ENTRY_COLUMNS,
 } from '../../models/appointment.sql';
-import { SCHEDULE_TABLES, STORED_SCHEDULE_COLUMNS } from '../../models/schedule.sql';
+import { SCHEDULE_JOINS, STORED_SCHEDULE_COLUMNS } from '../../models/schedule.sql';
 import type { Database } from '../../shared/database/connection';
 import {
   prepareSelection,
@@ -33,11 +33,14 @@ const { placeholder } = sql;
 const SELECTED_SCHEDULE_IDS = sql`coalesce(${placeholder('scheduleIds')}::uuid[],
   array(select schedule_id from appointments where id = any(${placeholder('appointmentIds')})))`;
 
+// Locks before it joins: a locking join omits a schedule whose `doctor_id` changed during the wait.
 const lockSchedules = prepareSelection<SelectionParameters, StoredSchedule>(
   'lock_schedules',
-  sql`select ${STORED_SCHEDULE_COLUMNS} from ${SCHEDULE_TABLES}
-    where s.id = any(${SELECTED_SCHEDULE_IDS}) and s.clinic_id = ${placeholder('clinicId')}
-    order by s.id for no key update of s`,
+  sql`select ${STORED_SCHEDULE_COLUMNS} from (
+      select * from schedules
+      where id = any(${SELECTED_SCHEDULE_IDS}) and clinic_id = ${placeholder('clinicId')}
+      order by id for no key update
+    ) s ${SCHEDULE_JOINS}`,
 );
 
 function prepareEntrySelection(

@@ -87,8 +87,10 @@ export async function recordAbsence(
   const scheduleIds = schedules.map(({ id }) => id);
   return runScheduleTransaction(scope, { scheduleIds }, async (transaction) => {
     const { db, now, queues } = transaction;
+    // A schedule can be closed, reassigned or moved between its selection and its lock.
     const changes = queues
       .filter(({ schedule }) => isScheduleOpen(schedule.status) && schedule.doctorId === doctorId)
+      .filter(({ schedule }) => input.fromDate <= schedule.date && schedule.date <= input.toDate)
       .map((queue) =>
         changeScheduleStatus(queue, { status: 'cancelled', statusNote: input.reason }, now),
       );

@@ -92,6 +92,21 @@ test('a repeated batch books once and returns the first result', async () => {
   expect((await sendBatch(generateRows(1), 'key-1')).status).toBe(201);
 });
 
+test('a repeat after a delete and a transfer books nothing, and returns the current appointments', async () => {
+  const [deleted, moved, kept] = (await sendBatch(generateRows(3), 'key-1')).data.created;
+  const evening = await clinic.addSchedule({ startTime: '17:00', endTime: '19:00' });
+  await owner.delete(`/appointments/${deleted.id}`);
+  await owner.post(`/schedules/${schedule.id}/transfer`, {
+    appointmentIds: [moved.id],
+    targetScheduleId: evening.id,
+  });
+  expect((await sendBatch(generateRows(3), 'key-1')).data).toMatchObject({
+    created: [{ id: moved.id, scheduleId: evening.id, token: 1 }, kept],
+    rejected: [],
+  });
+  expect(await countPatients()).toBe(2);
+});
+
 test('a cancellation or delete frees a seat, and its token is not reused', async () => {
   const [first, , third] = await clinic.addAppointments(schedule, 3);
   await owner.post(`/appointments/${first.id}/status`, { status: 'cancelled' });
