@@ -8,6 +8,7 @@ import { ENDS_AT } from '../../models/schedule.sql';
 import type { Database } from '../../shared/database/connection';
 import { runQuery } from '../../shared/database/statement';
 import type { Job } from '../../shared/jobs/jobQueue';
+import { processItems } from '../../shared/jobs/processItems';
 import { aggregateCalls, IS_FIRST_VISIT, toEpochMilliseconds } from './estimate.sql';
 
 interface DoctorHistory {
@@ -44,6 +45,14 @@ function listDoctorHistories(db: Database, afterDoctorId?: string): Promise<Doct
   );
 }
 
+async function* iterateStaleHistories(db: Database): AsyncIterable<DoctorHistory> {
+  let batch: DoctorHistory[] = [];
+  do {
+    batch = await listDoctorHistories(db, batch.at(-1)?.doctorId);
+    yield* batch.filter(({ isStale }) => isStale);
+  } while (batch.length === DOCTOR_BATCH_SIZE);
+}
+
 async function retrainDoctor(
   db: Database,
   { doctorId, historyHash }: DoctorHistory,
@@ -70,11 +79,5 @@ async function retrainDoctor(
 export const estimateTrainingJob: Job = {
   name: 'train_estimates',
   cronPattern: '*/15 * * * *',
-  run: async ({ db }) => {
-    let batch: DoctorHistory[] = [];
-    do {
-      batch = await listDoctorHistories(db, batch.at(-1)?.doctorId);
-      for (const doctor of batch) if (doctor.isStale) await retrainDoctor(db, doctor);
-    } while (batch.length === DOCTOR_BATCH_SIZE);
-  },
+  run: ({ db }) => processItems(iterateStaleHistories(db), (history) => retrainDoctor(db, history)),
 };

@@ -4,6 +4,7 @@ import { DATE_ENDS_AT, ENDS_AT } from '../../models/schedule.sql';
 import type { Actor, ServerContext } from '../../shared/context';
 import { runQuery } from '../../shared/database/statement';
 import type { Job } from '../../shared/jobs/jobQueue';
+import { processItems } from '../../shared/jobs/processItems';
 import { runScheduleTransaction } from '../queue/queue.transaction';
 
 interface DueSchedule {
@@ -36,6 +37,6 @@ export const dayCloseJob: Job = {
           and greatest(${DATE_ENDS_AT}, ${ENDS_AT}, s.updated_at) <= now() - interval '6 hours'
         order by s.date`,
     );
-    for (const schedule of dueSchedules) await closeSchedule(context, schedule);
+    await processItems(dueSchedules, (schedule) => closeSchedule(context, schedule));
   },
 };

@@ -1,5 +1,5 @@
 import { addDays, getZonedDate } from '@turnwell/domain';
-import { beforeEach, expect, test } from 'vitest';
+import { beforeEach, expect, onTestFinished, test } from 'vitest';
 import {
   countConcurrentStatuses,
   createClinic,
@@ -117,3 +117,31 @@ test('day close waits 6 hours after the last change, then closes leftovers as th
   });
   expect((await owner.get(`/schedules/${current.id}`)).schedule.status).toBe('scheduled');
 });
+
+test('day close continues after a schedule that fails, then reports the failure', async () => {
+  const failing = await clinic.addSchedule({ date: addDays(TODAY, -3) });
+  const later = await clinic.addSchedule({ date: addDays(TODAY, -2) });
+  await server.query(`
+    alter table schedules add constraint forced_failure check (id <> '${failing.id}' or closed_at is null);
+    update schedules set updated_at = now() - interval '1 day'`);
+  onTestFinished(() => server.query('alter table schedules drop constraint forced_failure'));
+
+  await expect(dayCloseJob.run(server.context)).rejects.toThrow();
+  expect((await owner.get(`/schedules/${later.id}`)).schedule.status).toBe('completed');
+});
+
+// Europe/London skips 01:00–02:00 on 29 March 2099, and repeats it on 25 October.
+test.each([
+  ['2099-03-29', '01:30', '04:00', '01:30', '03:00'],
+  ['2099-03-29', '01:30', '02:15', '01:15', '01:15'],
+  ['2099-10-25', '01:30', '04:00', '01:30', '04:00'],
+])(
+  'at the daylight-saving change on %s, %s–%s is %s–%s UTC',
+  async (date, startTime, endTime, expectedStart, expectedEnd) => {
+    await owner.patch('', { timezone: 'Europe/London' });
+    expect(await clinic.addSchedule({ date, startTime, endTime })).toMatchObject({
+      startsAt: `${date}T${expectedStart}:00.000Z`,
+      endsAt: `${date}T${expectedEnd}:00.000Z`,
+    });
+  },
+);
