@@ -10,7 +10,7 @@ export interface CaughtMail {
   html: string;
 }
 
-export interface MailCatcher {
+interface MailCatcher {
   url: string;
   port: number;
   stop: () => Promise<void>;

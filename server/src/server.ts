@@ -14,7 +14,7 @@ import { startJobWorker } from './shared/jobs/jobQueue';
 import type { Logger } from './shared/logger';
 import { EventBus } from './shared/realtime/eventBus';
 
-export interface RunningServer {
+interface RunningServer {
   context: ServerContext;
   port: number;
   stop: () => Promise<void>;

@@ -19,7 +19,7 @@ const passwordSchema = createStringSchema('Password')
     `Password is too long: at most ${MAX_PASSWORD_BYTES} bytes`,
   );
 
-export const newPasswordSchema = passwordSchema.refine(
+const newPasswordSchema = passwordSchema.refine(
   (password) => countCodePoints(password) >= MIN_PASSWORD_LENGTH,
   `Password needs at least ${MIN_PASSWORD_LENGTH} characters`,
 );

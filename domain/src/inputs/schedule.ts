@@ -49,7 +49,6 @@ export type SeriesUpdateInput = z.infer<typeof seriesUpdateSchema>;
 
 /** `capacity` is the new total, so a repeated request adds nothing. */
 export const capacityIncreaseSchema = z.object({ capacity: capacitySchema });
-export type CapacityIncreaseInput = z.infer<typeof capacityIncreaseSchema>;
 
 export const pauseSchema = z.object({
   delayMinutes: createIntegerSchema('Delay', MIN_DELAY_MINUTES, MAX_DELAY_MINUTES).nullish(),

@@ -24,7 +24,7 @@ const HEADER_PATTERNS: [ColumnRole, RegExp][] = [
 export const AGE_AND_SEX =
   /^(?:(\d.*?)[ /,-]*([mf]|male|female)|([mf]|male|female)[ /,-]*(\d.*))$/i;
 
-export function getHeaderRole(cell: string): ColumnRole {
+function getHeaderRole(cell: string): ColumnRole {
   // "Age: 3" and "Tel 0771234567" are labelled values; "Phone 1" is a heading.
   if (/\d\d|: ?\S/.test(cell)) return 'unknown';
   const key = cell

@@ -6,7 +6,7 @@ import { recordArrival } from './appointments';
 import { QueueDraft } from './draft';
 import type { Queue, QueueChange, QueueEntry } from './state';
 
-export interface BookingCandidate {
+interface BookingCandidate {
   appointmentId: string;
   patientId: string;
   note: string | null;

@@ -12,7 +12,7 @@ export {
   closeDay,
   editSchedule,
   raiseCapacity,
-  raiseVersion,
+  incrementVersion,
 } from './schedules';
 export * from './series';
 export * from './state';

@@ -59,7 +59,7 @@ export function closeDay(queue: Queue, now: string): QueueChange {
 }
 
 /** Marks a change to a listed patient's fields. It is not activity, so it does not postpone day close. */
-export function raiseVersion(queue: Queue): QueueChange {
+export function incrementVersion(queue: Queue): QueueChange {
   const draft = new QueueDraft(queue, queue.schedule.updatedAt);
   draft.updateSchedule({ closedAt: queue.schedule.closedAt });
   return draft.toChange();

@@ -10,7 +10,7 @@ export interface QueueEntry extends Omit<
 > {
   /** Closed by day close instead of a user. */
   isAutoClosed: boolean;
-  /** Rises with every change of the appointment. */
+  /** Incremented by every change of the appointment. */
   revision: number;
 }
 

@@ -21,7 +21,7 @@ import { prepareSelection, runQuery } from '../../shared/database/statement';
 import { readPage, type PageQuery } from '../../shared/http/pagination';
 import { matchPatientSearch } from '../patients/patient.search';
 
-export interface AppointmentQuery extends PageQuery {
+interface AppointmentQuery extends PageQuery {
   date?: string;
   search?: string;
 }

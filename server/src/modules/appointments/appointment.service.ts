@@ -88,7 +88,7 @@ export async function updateAppointment(
         await db.update(appointments).set({ note }).where(eq(appointments.id, appointmentId));
       // A correction shows on every schedule that lists the patient, so each version is incremented.
       const otherQueues = isNewPatient ? [] : queues.filter((other) => other !== queue);
-      await transaction.saveChanges([change, ...otherQueues.map(actions.raiseVersion)]);
+      await transaction.saveChanges([change, ...otherQueues.map(actions.incrementVersion)]);
       return readAppointmentDetail(db, member, appointmentId);
     },
   );

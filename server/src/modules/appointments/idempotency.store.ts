@@ -4,13 +4,13 @@ import type { Database } from '../../shared/database/connection';
 import { prepareStatement } from '../../shared/database/statement';
 import { hashSecret } from '../../shared/secrets';
 
-export interface RequestFingerprint {
+interface RequestFingerprint {
   scheduleId: string;
   keyHash: string;
   requestHash: string;
 }
 
-export interface BookingRecord {
+interface BookingRecord {
   appointmentIds: string[];
   rejected: BookingResult['rejected'];
 }

@@ -4,7 +4,7 @@ import {
   isAppointmentOpen,
   requireFound,
 } from '@turnwell/domain';
-import { raiseVersion } from '@turnwell/domain/queue';
+import { incrementVersion } from '@turnwell/domain/queue';
 import { eq, inArray, sql } from 'drizzle-orm';
 import { appointmentEvents, appointments } from '../../models/appointment.model';
 import { patients } from '../../models/patient.model';
@@ -56,7 +56,7 @@ export async function erasePatient(scope: ClinicScope, patientId: string): Promi
       .update(patients)
       .set({ ...ERASED_FIELDS, erasedAt: now })
       .where(eq(patients.id, patientId));
-    await transaction.saveChanges(queues.map(raiseVersion));
+    await transaction.saveChanges(queues.map(incrementVersion));
     await recordActivity(db, member, 'patient_erased', { visitCount: visits.length });
   });
 }

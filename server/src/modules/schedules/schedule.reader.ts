@@ -15,7 +15,7 @@ import { runQuery } from '../../shared/database/statement';
 import { readPage, type PageQuery } from '../../shared/http/pagination';
 import { getDoctor } from '../doctors/doctor.service';
 
-export interface ScheduleQuery extends PageQuery {
+interface ScheduleQuery extends PageQuery {
   date?: string;
   /** Either bound selects a range in place of `date`. */
   fromDate?: string;

@@ -13,7 +13,8 @@ import { parseId, requireMember, requireSession } from '../../shared/http/route'
 import { findSession } from '../auth/session.service';
 import { getBoard, getLobby } from '../board/board.service';
 import { getTicket } from '../tickets/ticket.service';
-import { getDoctorChannel, getTicketChannel, type RoomGrant } from './socket.types';
+import { getDoctorChannel, getTicketChannel } from './socket.channels';
+import type { RoomGrant } from './socket.types';
 
 /** Events go to the canonical room name, so any other spelling of an id is not found. */
 function requireCanonicalId(text: string | undefined): string {

@@ -3,13 +3,8 @@ import pLimit from 'p-limit';
 import type { Database } from '../../shared/database/connection';
 import { listSessionStates } from '../auth/session.service';
 import { authorizeRoom } from './room.authorization';
-import {
-  getSessionChannel,
-  getUserChannel,
-  type ClientSocket,
-  type RoomGrant,
-  type SocketServer,
-} from './socket.types';
+import { getSessionChannel, getUserChannel } from './socket.channels';
+import type { ClientSocket, RoomGrant, SocketServer } from './socket.types';
 
 /** Leaves most of the connection pool to requests while every socket is checked. */
 const REVIEW_CONCURRENCY = 4;

@@ -8,8 +8,8 @@ import type { SocketAccess } from './socket.access';
 import type { ClientSocket } from './socket.types';
 
 export const MAX_MESSAGE_BYTES = 4096;
-export const MAX_ROOMS_PER_SOCKET = 32;
-export const MAX_MESSAGES_PER_WINDOW = 100;
+const MAX_ROOMS_PER_SOCKET = 32;
+const MAX_MESSAGES_PER_WINDOW = 100;
 const MESSAGE_WINDOW_SECONDS = 10;
 
 const roomRequestSchema = z.object({

@@ -12,11 +12,10 @@ import {
   getSessionChannel,
   getTicketChannel,
   getUserChannel,
-  type ClientSocket,
-  type SocketServer,
-} from './socket.types';
+} from './socket.channels';
+import type { ClientSocket, SocketServer } from './socket.types';
 
-export interface SocketGateway extends BusSubscriber {
+interface SocketGateway extends BusSubscriber {
   close: () => void;
 }
 

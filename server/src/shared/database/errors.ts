@@ -11,7 +11,7 @@ export function getRootCause(error: unknown): unknown {
   return error instanceof Error && error.cause ? getRootCause(error.cause) : error;
 }
 
-export function getViolatedConstraint(error: unknown): string | undefined {
+function getViolatedConstraint(error: unknown): string | undefined {
   const cause = getRootCause(error);
   return cause instanceof pg.DatabaseError ? cause.constraint : undefined;
 }
