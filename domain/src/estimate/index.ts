@@ -3,6 +3,7 @@ export type { Call } from './intervals';
 export {
   DEFAULT_MODEL,
   HISTORY_SCHEDULE_COUNT,
+  iterateTrainingSteps,
   mapQuantiles,
   trainModel,
   type DoctorModel,

@@ -119,8 +119,8 @@ function listSamples(
   });
 }
 
-/** `history` holds one doctor's completed schedules, oldest first. */
-export function trainModel(history: ScheduleHistory[]): DoctorModel {
+/** `trainModel` in short steps, between which a caller can run other work. */
+export function* iterateTrainingSteps(history: ScheduleHistory[]): Generator<void, DoctorModel> {
   const schedules = history
     .slice(-HISTORY_SCHEDULE_COUNT)
     .map((schedule) => ({ ...schedule, intervals: listIntervals(schedule.calls) }))
@@ -129,15 +129,29 @@ export function trainModel(history: ScheduleHistory[]): DoctorModel {
   const { interval, weight } = updatePace(DEFAULT_MODEL.pace, allIntervals);
   const pace = { interval, weight: Math.min(weight, MAX_HISTORY_WEIGHT) };
   const stride = Math.ceil(allIntervals.length / MAX_SAMPLED_CALL_COUNT);
-  const samples = schedules.flatMap((schedule) => listSamples(pace, schedule, stride));
-  return {
-    pace,
-    coefficients: mapQuantiles((key) => {
-      const prior = DEFAULT_MODEL.coefficients[key];
-      const fitted = fitQuantile(samples, QUANTILE_LEVELS[key], prior);
-      // Samples of one schedule are correlated, so shrinkage depends on the number of schedules.
-      const fitWeight = schedules.length / (schedules.length + prior.length);
-      return prior.map((value, index) => value + fitWeight * ((fitted[index] ?? value) - value));
-    }),
-  };
+  const samples: Sample[] = [];
+  for (const schedule of schedules) {
+    yield;
+    samples.push(...listSamples(pace, schedule, stride));
+  }
+
+  const coefficients = { ...DEFAULT_MODEL.coefficients };
+  for (const key of Object.keys(coefficients) as (keyof Quantiles)[]) {
+    const prior = coefficients[key];
+    const fitted = yield* fitQuantile(samples, QUANTILE_LEVELS[key], prior);
+    // Samples of one schedule are correlated, so shrinkage depends on the number of schedules.
+    const fitWeight = schedules.length / (schedules.length + prior.length);
+    coefficients[key] = prior.map(
+      (value, index) => value + fitWeight * ((fitted[index] ?? value) - value),
+    );
+  }
+  return { pace, coefficients };
+}
+
+/** `history` holds one doctor's completed schedules, oldest first. */
+export function trainModel(history: ScheduleHistory[]): DoctorModel {
+  const steps = iterateTrainingSteps(history);
+  let step = steps.next();
+  while (!step.done) step = steps.next();
+  return step.value;
 }

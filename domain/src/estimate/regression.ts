@@ -51,7 +51,11 @@ function addSample(
 }
 
 /** Ridge quantile regression by iteratively reweighted least squares. No `samples` gives `prior`. */
-export function fitQuantile(samples: Sample[], quantile: number, prior: number[]): number[] {
+export function* fitQuantile(
+  samples: Sample[],
+  quantile: number,
+  prior: number[],
+): Generator<void, number[]> {
   const size = prior.length;
   let coefficients = prior;
   for (let iteration = 0; iteration < REWEIGHT_COUNT; iteration++) {
@@ -70,6 +74,7 @@ export function fitQuantile(samples: Sample[], quantile: number, prior: number[]
       );
     }
     coefficients = solveEquations(equations, coefficients);
+    yield;
   }
   return coefficients;
 }

@@ -1,6 +1,8 @@
+import { setImmediate as waitForNextTurn } from 'node:timers/promises';
 import {
   HISTORY_SCHEDULE_COUNT,
-  trainModel,
+  iterateTrainingSteps,
+  type DoctorModel,
   type ScheduleHistory,
 } from '@turnwell/domain/estimate';
 import { sql, type SQL } from 'drizzle-orm';
@@ -53,6 +55,14 @@ async function* iterateStaleHistories(db: Database): AsyncIterable<DoctorHistory
   } while (batch.length === DOCTOR_BATCH_SIZE);
 }
 
+/** Yields to the event loop between steps, so that requests are not blocked by a long history. */
+export async function trainModelIncrementally(history: ScheduleHistory[]): Promise<DoctorModel> {
+  const steps = iterateTrainingSteps(history);
+  let step = steps.next();
+  for (; !step.done; step = steps.next()) await waitForNextTurn();
+  return step.value;
+}
+
 async function retrainDoctor(
   db: Database,
   { doctorId, historyHash }: DoctorHistory,
@@ -63,10 +73,11 @@ async function retrainDoctor(
       from (${buildHistoryQuery(doctorId)}) s join clinics c on c.id = s.clinic_id
       order by s.date, s.start_time`,
   );
+  const model = await trainModelIncrementally(history);
   await runQuery(
     db,
     sql`insert into estimate_models (doctor_id, history_hash, model)
-      select id, ${historyHash}, ${JSON.stringify(trainModel(history))}::json
+      select id, ${historyHash}, ${JSON.stringify(model)}::json
       from doctors where id = ${doctorId}
       on conflict (doctor_id) do update set history_hash = excluded.history_hash, model = excluded.model`,
   );

@@ -1,8 +1,9 @@
+import { setImmediate as waitForNextTurn } from 'node:timers/promises';
 import { addDays, MINUTE_MS } from '@turnwell/domain';
 import { trainModel } from '@turnwell/domain/estimate';
-import { beforeEach, expect, test } from 'vitest';
+import { beforeEach, expect, onTestFinished, test } from 'vitest';
 import { createClinic, expectFailure, startTestServer, TODAY } from '#support';
-import { estimateTrainingJob } from '../training.job';
+import { estimateTrainingJob, trainModelIncrementally } from '../training.job';
 
 const server = await startTestServer();
 let clinic, owner;
@@ -161,4 +162,27 @@ test('a doctor with a model but no appointments can be deleted', async () => {
   expect(await runTraining()).toBeDefined();
   await owner.delete(`/doctors/${clinic.doctor.id}`);
   expect(await runTraining()).toBeUndefined();
+});
+
+test('training continues after a doctor whose model cannot be saved', async () => {
+  const [failingId, laterId] = [clinic.doctor.id, (await clinic.addDoctor()).id].sort();
+  for (const doctorId of [failingId, laterId])
+    await completeSchedule(await clinic.addSchedule({ doctorId }), 2);
+  await server.query(
+    `alter table estimate_models add constraint forced_failure check (doctor_id <> '${failingId}') not valid;
+     delete from estimate_models`,
+  );
+  onTestFinished(() => server.query('alter table estimate_models drop constraint forced_failure'));
+
+  await expect(estimateTrainingJob.run(server.context)).rejects.toThrow();
+  expect(
+    await server.query('select from estimate_models where doctor_id = $1', [laterId]),
+  ).toHaveLength(1);
+});
+
+test('training yields to the event loop, and returns the same model', async () => {
+  const history = [createExpectedHistory(await clinic.addSchedule(), [true, false, true])];
+  const training = trainModelIncrementally(history);
+  expect(await Promise.race([training, waitForNextTurn('pending')])).toBe('pending');
+  expect(await training).toEqual(trainModel(history));
 });
