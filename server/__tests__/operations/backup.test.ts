@@ -23,7 +23,7 @@ async function createHost(roleName) {
   };
 }
 
-test('a dump restored on another cluster holds the same queue, which then moves on', async () => {
+test('a dump restored on another cluster holds the same queue, which accepts further calls', async () => {
   const [source, target] = await Promise.all([
     createHost('source_owner'),
     createHost('target_owner'),

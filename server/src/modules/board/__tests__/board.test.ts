@@ -54,7 +54,7 @@ test('repeat-call moves calledAt forward', async () => {
   expect(Date.parse((await visitor.get(boardPath)).calledAt)).toBeGreaterThan(Date.parse(calledAt));
 });
 
-test('making a clinic private cuts off visitors but not its staff', async () => {
+test('making a clinic private revokes the access of visitors but not of its staff', async () => {
   const [visitorSocket, staffSocket] = [
     await connectSocket(server),
     await connectSocket(server, owner.sessionToken),
@@ -73,7 +73,7 @@ test('making a clinic private cuts off visitors but not its staff', async () => 
   expect((await owner.api.get(boardPath)).status).toBe('scheduled');
 });
 
-test('replacing the display key cuts off the old link and its sockets', async () => {
+test('replacing the display key revokes the old link and its sockets', async () => {
   await owner.patch('', { isPublic: false });
   const sendLobbyRequest = (displayKey) =>
     visitor.send('GET', `/public/clinics/${clinic.id}/lobby?displayKey=${displayKey}`);

@@ -89,7 +89,7 @@ test("today includes yesterday's open schedule while its window lasts or a call 
   expect(await listIdsAfterCall('241 minutes')).toEqual([overnight.id]);
 });
 
-test('day close waits 6 hours after the last change, then closes leftovers as the system', async () => {
+test('day close waits 6 hours after the last change, then closes open appointments as the system', async () => {
   const schedule = await clinic.addSchedule({ date: addDays(TODAY, -1) });
   const current = await clinic.addSchedule();
   const [called] = await clinic.addAppointments(schedule, 2, { hasArrived: true });

@@ -52,7 +52,7 @@ test('a series covers at most a year', async () => {
   expect(updated).toHaveLength(366);
 });
 
-test('editing this and following leaves alone those that cannot change', async () => {
+test('editing this and following rejects the schedules that cannot change', async () => {
   const { created } = (await sendSeries()).data;
   await clinic.addAppointments(created[2], 3);
   await clinic.addSchedule({ date: created[3].date, startTime: '12:00', endTime: '14:00' });

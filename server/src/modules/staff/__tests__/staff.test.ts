@@ -133,7 +133,7 @@ test('the doctor role needs a doctor that no other member holds', async () => {
   );
 });
 
-test('a clinic keeps one active owner, also when two step down at once', async () => {
+test('a clinic keeps one active owner, also when two are demoted concurrently', async () => {
   const [self] = (await owner.get('/staff')).items;
   await expectFailure(owner.send('DELETE', `/staff/${self.id}`), 409, 'last_owner');
   const owners = [{ ...owner, staffId: self.id }, await clinic.addMember('owner')];
