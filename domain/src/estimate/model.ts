@@ -148,10 +148,13 @@ export function* iterateTrainingSteps(history: ScheduleHistory[]): Generator<voi
   return { pace, coefficients };
 }
 
-/** `history` holds one doctor's completed schedules, oldest first. */
-export function trainModel(history: ScheduleHistory[]): DoctorModel {
-  const steps = iterateTrainingSteps(history);
+export function runSteps<Result>(steps: Generator<void, Result>): Result {
   let step = steps.next();
   while (!step.done) step = steps.next();
   return step.value;
+}
+
+/** `history` holds one doctor's completed schedules, oldest first. */
+export function trainModel(history: ScheduleHistory[]): DoctorModel {
+  return runSteps(iterateTrainingSteps(history));
 }

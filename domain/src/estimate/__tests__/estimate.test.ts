@@ -2,6 +2,7 @@ import fc from 'fast-check';
 import { expect, test } from 'vitest';
 import { MINUTE_MS } from '../../time';
 import { DEFAULT_MODEL, estimateCallTime, mapQuantiles, trainModel } from '../index';
+import { runSteps } from '../model';
 import { fitQuantile } from '../regression';
 
 /** Consecutive consultations of `durations` minutes from minute 0; null is one still open. */
@@ -113,7 +114,7 @@ test('fitQuantile finds the quantiles of a uniform sample', () => {
     weight: 100,
   }));
   for (const quantile of [0.1, 0.5, 0.9])
-    expect(fitQuantile(samples, quantile, [0])[0]).toBeCloseTo(quantile, 1);
+    expect(runSteps(fitQuantile(samples, quantile, [0]))[0]).toBeCloseTo(quantile, 1);
 });
 
 test(
