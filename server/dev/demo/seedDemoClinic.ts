@@ -1,58 +1,28 @@
-import { randomInt } from 'node:crypto';
-import {
-  addDays,
-  getZonedDate,
-  getZonedTime,
-  HOUR_MS,
-  requireFound,
-  type Schedule,
-} from '@turnwell/domain';
+import { requireFound } from '@turnwell/domain';
+import { sql } from 'drizzle-orm';
 import { generateId } from '../../src/shared/ids';
 import { users } from '../../src/models/account.model';
+import { ENDS_AT, SCHEDULE_TABLES } from '../../src/models/schedule.sql';
 import { staffMembers } from '../../src/models/staff.model';
 import { findCredentials } from '../../src/modules/auth/account.service';
 import { hashPassword } from '../../src/modules/auth/passwordHash';
 import { createClinic } from '../../src/modules/clinics/clinic.service';
-import { createDoctor } from '../../src/modules/doctors/doctor.service';
 import { estimateTrainingJob } from '../../src/modules/estimates/training.job';
 import { insertPatients } from '../../src/modules/patients/patient.store';
-import { runScheduleTransaction } from '../../src/modules/queue/queue.transaction';
 import { dayCloseJob } from '../../src/modules/schedules/dayClose.job';
-import { createSeries } from '../../src/modules/schedules/series.service';
 import type { ClinicScope, ServerContext } from '../../src/shared/context';
+import { runQuery } from '../../src/shared/database/statement';
 import { TEST_LOGINS, TEST_PASSWORD } from '../testLogins';
 import { listDemoPatients } from './demoPatients';
-import { simulateQueue } from './simulateQueue';
+import { DEMO_DOCTORS, replaceCurrentSchedule, seedDoctor } from './demoSchedules';
 
-const HISTORY_DAYS = 60;
-const FUTURE_DAYS = 45;
-const BOOKED_FUTURE_HOURS = 72;
-const WINDOW_HOURS = 4;
-
-/** `startOffsetHours` counts from the current hour, so that queues are under way at any time of day. */
-const DEMO_DOCTORS = [
-  {
-    displayName: TEST_LOGINS.doctor.displayName,
-    specialty: 'General practice',
-    room: 'Room 1',
-    startOffsetHours: -1,
-    consultationMinutes: 8,
-  },
-  {
-    displayName: 'Dr Ben Silva',
-    specialty: 'Paediatrics',
-    room: 'Room 2',
-    startOffsetHours: -2,
-    consultationMinutes: 12,
-  },
-  {
-    displayName: 'Dr Layla Haddad',
-    specialty: 'Dermatology',
-    room: 'Room 3',
-    startOffsetHours: 2,
-    consultationMinutes: 15,
-  },
-];
+interface IdleDoctor {
+  id: string;
+  displayName: string;
+  clinicId: string;
+  timezone: string;
+  patientIds: string[];
+}
 
 async function insertUser({ db }: ServerContext, role: keyof typeof TEST_LOGINS): Promise<string> {
   const passwordHash = await hashPassword(TEST_PASSWORD);
@@ -63,56 +33,8 @@ async function insertUser({ db }: ServerContext, role: keyof typeof TEST_LOGINS)
   return requireFound(user, 'User').id;
 }
 
-async function seedQueue(
-  scope: ClinicScope,
-  { id, capacity }: Schedule,
-  patientIds: string[],
-  consultationMinutes: number,
-): Promise<void> {
-  const bookingCount = capacity - randomInt(1, 6);
-  const bookedIds = Array.from(
-    { length: bookingCount },
-    () => patientIds[randomInt(patientIds.length)] ?? [],
-  ).flat();
-  await runScheduleTransaction(scope, { scheduleIds: [id] }, (transaction) =>
-    transaction.saveChanges(
-      simulateQueue(transaction.getQueue(id), bookedIds, consultationMinutes),
-    ),
-  );
-}
-
-async function seedDoctor(
-  scope: ClinicScope,
-  patientIds: string[],
-  { startOffsetHours, consultationMinutes, ...fields }: (typeof DEMO_DOCTORS)[number],
-): Promise<string> {
-  const { timezone } = scope.member;
-  const { id: doctorId } = await createDoctor(scope, fields);
-  const today = getZonedDate(Date.now(), timezone);
-  const getFullHour = (offsetHours: number): string =>
-    getZonedTime(Date.now() + offsetHours * HOUR_MS, timezone).replace(/\d\d$/, '00');
-  const { created } = await createSeries(scope, {
-    doctorId,
-    weekdays: [1, 2, 3, 4, 5, 6, 7],
-    fromDate: addDays(today, -HISTORY_DAYS),
-    toDate: addDays(today, FUTURE_DAYS),
-    startTime: getFullHour(startOffsetHours),
-    endTime: getFullHour(startOffsetHours + WINDOW_HOURS),
-    capacity: (WINDOW_HOURS * 60) / consultationMinutes,
-  });
-  const bookedSchedules = created.filter(
-    ({ startsAt }) => Date.parse(startsAt) < Date.now() + BOOKED_FUTURE_HOURS * HOUR_MS,
-  );
-  for (const schedule of bookedSchedules)
-    await seedQueue(scope, schedule, patientIds, consultationMinutes);
-  return doctorId;
-}
-
-/** Creates the demo clinic, unless an earlier run did. */
-export async function seedDemoClinic(context: ServerContext): Promise<void> {
+async function createDemoClinic(context: ServerContext): Promise<void> {
   const { db } = context;
-  if (await findCredentials(db, TEST_LOGINS.owner.email)) return;
-
   const userId = await insertUser(context, 'owner');
   const { id: clinicId, timezone } = await createClinic(
     { ...context, session: { id: generateId(), userId, hasAccess: true, member: null } },
@@ -147,4 +69,34 @@ export async function seedDemoClinic(context: ServerContext): Promise<void> {
       status: 'active',
     });
   }
+}
+
+/** The active doctors of the owner's first clinic, or none while one of its queues is under way. */
+function listIdleDoctors({ db }: ServerContext, userId: string): Promise<IdleDoctor[]> {
+  return runQuery<IdleDoctor>(
+    db,
+    sql`with demo as (
+        select c.id, c.timezone from clinics c join staff_members m on m.clinic_id = c.id
+        where m.user_id = ${userId} order by c.created_at limit 1)
+      select doctors.id, display_name as "displayName", demo.id as "clinicId", demo.timezone,
+        array(select p.id from patients p
+          where p.clinic_id = demo.id and p.erased_at is null) as "patientIds"
+      from doctors join demo on demo.id = doctors.clinic_id
+      where active and not exists (select from ${SCHEDULE_TABLES}
+        where c.id = demo.id and s.status in ('running', 'delayed') and ${ENDS_AT} > now())`,
+  );
+}
+
+/** Creates the demo clinic. On later runs it starts new queues, unless one is still under way. */
+export async function seedDemoClinic(context: ServerContext): Promise<void> {
+  const owner = await findCredentials(context.db, TEST_LOGINS.owner.email);
+  if (!owner) return createDemoClinic(context);
+
+  const idleDoctors = await listIdleDoctors(context, owner.id);
+  for (const { id, displayName, clinicId, timezone, patientIds } of idleDoctors) {
+    const doctor = DEMO_DOCTORS.find((candidate) => candidate.displayName === displayName);
+    const member = { userId: owner.id, clinicId, timezone, role: 'owner', doctorId: null } as const;
+    if (doctor) await replaceCurrentSchedule({ ...context, member }, patientIds, { ...doctor, id });
+  }
+  await dayCloseJob.run(context);
 }

@@ -1,11 +1,12 @@
 import { randomInt } from 'node:crypto';
-import { DAY_MS, findNext, findNowServing, MINUTE_MS } from '@turnwell/domain';
+import { DAY_MS, findNext, findNowServing, listWaiting, MINUTE_MS } from '@turnwell/domain';
 import * as actions from '@turnwell/domain/queue';
 import { generateId } from '../../src/shared/ids';
 
 const ABSENCE_RATE = 0.08;
 const CANCELLATION_RATE = 0.05;
 const WALKOUT_RATE = 0.03;
+const MIN_WAITING_COUNT = 4;
 
 /** The changes of a plausible day with `patientIds`, up to the present. */
 export function simulateQueue(
@@ -51,14 +52,26 @@ export function simulateQueue(
     }
   };
 
+  const isUnderWay = startTime < Date.now() && Date.now() < Date.parse(queue.schedule.endsAt);
+  /** Checks in booked patients early until `waitingCount` wait. Returns false if too few remain. */
+  const fillWaitingRoom = (time: number, waitingCount: number): boolean => {
+    const missingCount = Math.max(0, waitingCount - listWaiting(queue.entries).length);
+    for (const { appointmentId } of pendingArrivals.splice(0, missingCount))
+      applyAction(time, (now) =>
+        actions.changeAppointmentStatus(queue, appointmentId, 'arrived', now),
+      );
+    return listWaiting(queue.entries).length >= waitingCount;
+  };
+
   for (
     let time = startTime + randomInt(15) * MINUTE_MS;
     time < Date.now();
     time += consultationMs * (0.4 + Math.random() * 1.2)
   ) {
     recordArrivalsUntil(time);
+    if (isUnderWay && !fillWaitingRoom(time, MIN_WAITING_COUNT + 1)) break;
     const next = findNext(queue.entries);
-    if (next && Math.random() < WALKOUT_RATE) {
+    if (next && !isUnderWay && Math.random() < WALKOUT_RATE) {
       applyAction(time, (now) => actions.changeAppointmentStatus(queue, next.id, 'no_show', now));
     }
     applyAction(time, (now) =>
