@@ -15,6 +15,8 @@ export interface TileLayout extends Size {
   scale: number;
   /** The next tokens go below the called one instead of beside it. */
   isStacked: boolean;
+  /** Too low for three legible lines of next tokens, so the second and third share one. */
+  isCompact: boolean;
 }
 
 const REFERENCE_SCREEN: Size = { width: 1920, height: 1080 };
@@ -26,6 +28,8 @@ const MAX_PHONE_SIDE = 450;
 /** Relative to the screen's scale. Space beyond it goes to the tokens, not to the labels. */
 const MAX_TILE_SCALE = 1.9;
 const MAX_STACKED_ASPECT_RATIO = 1.15;
+/** At tile scale 1. */
+const MAX_COMPACT_HEIGHT = 300;
 const PHONE_TILE: Size = { width: 290, height: 210 };
 /** Browsers round a measured length, possibly up, and a row that is any wider would wrap. */
 const ROUNDING_MARGIN = 0.5;
@@ -71,5 +75,11 @@ export function computeTileLayout(tileCount: number, area: Size, screen: ScreenS
   const { width, height, scale } = grids.reduce((best, grid) =>
     grid.score > best.score ? grid : best,
   );
-  return { width, height, scale, isStacked: width / height < MAX_STACKED_ASPECT_RATIO };
+  return {
+    width,
+    height,
+    scale,
+    isStacked: width / height < MAX_STACKED_ASPECT_RATIO,
+    isCompact: height / scale < MAX_COMPACT_HEIGHT,
+  };
 }

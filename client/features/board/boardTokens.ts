@@ -9,6 +9,7 @@ export const boardTypography = {
   call: { fontSize: 96, fontWeight: '800' },
   display: { fontSize: 72, fontWeight: '700' },
   title: { fontSize: 48, fontWeight: '700' },
+  name: { fontSize: 40, fontWeight: '700' },
   heading: { fontSize: 32, fontWeight: '700' },
   note: { fontSize: 30, fontWeight: '400' },
   strong: { fontSize: 22, fontWeight: '700' },

@@ -8,7 +8,7 @@ import { BoardText, ScaleContext } from './BoardText';
 /** Mean width of a bold character, with a margin, relative to the font size. */
 const CHARACTER_WIDTH_RATIO = 0.58;
 /** The share of the full font size at which two lines fit the row. */
-const TWO_LINE_RATIO = 0.6;
+const TWO_LINE_RATIO = 0.5;
 
 interface TileHeaderProps {
   doctorName: string;
@@ -23,7 +23,7 @@ export function TileHeader({
   isHighlighted,
 }: TileHeaderProps): ReactNode {
   const colors = getTileColors(isHighlighted);
-  const nameWidth = doctorName.length * boardTypography.heading.fontSize * CHARACTER_WIDTH_RATIO;
+  const nameWidth = doctorName.length * boardTypography.name.fontSize * CHARACTER_WIDTH_RATIO;
   const fitRatio = Math.min(1, (width / scale - 2 * spacing.md) / nameWidth);
   return (
     <Row
@@ -37,7 +37,7 @@ export function TileHeader({
         <BoardText
           role="heading"
           aria-level={2}
-          variant="heading"
+          variant="name"
           color={colors.text}
           numberOfLines={fitRatio > TWO_LINE_RATIO ? 1 : 2}
         >

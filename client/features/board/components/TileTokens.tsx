@@ -26,13 +26,28 @@ interface TileTokensProps {
 export function TileTokens({
   board,
   digitCount,
-  layout: { width, scale, isStacked },
+  layout: { width, scale, isStacked, isCompact },
   isHighlighted,
 }: TileTokensProps): ReactNode {
   const { t } = useLocale();
   const colors = getTileColors(isHighlighted);
   const { nowServingToken, nextTokens } = board;
   const cell = { borderRadius: radius.sm * scale, backgroundColor: colors.cell };
+  const cellGap = { gap: spacing.xs * scale };
+  const [firstCell, ...laterCells] = NEXT_TOKEN_INDEXES.map((index) =>
+    nextTokens[index] ? (
+      <TokenFigure
+        key={index}
+        token={nextTokens[index]}
+        digitCount={digitCount}
+        color={colors.text}
+        heightRatio={HEIGHT_RATIOS.next}
+        style={cell}
+      />
+    ) : (
+      <View key={index} style={[styles.flexible, cell]} />
+    ),
+  );
 
   return (
     <View style={[styles.flexible, !isStacked && styles.row, { gap: spacing.sm * scale }]}>
@@ -54,6 +69,7 @@ export function TileTokens({
         style={[
           { gap: (spacing.xs / 2) * scale },
           isStacked ? { height: boardSizes.nextRow * scale } : styles.nextColumn,
+          isCompact && styles.compactNextColumn,
         ]}
       >
         <BoardText variant="label" color={colors.secondary} isCentered>
@@ -66,20 +82,12 @@ export function TileTokens({
             </BoardText>
           </Column>
         ) : (
-          <View style={[styles.flexible, isStacked && styles.row, { gap: spacing.xs * scale }]}>
-            {NEXT_TOKEN_INDEXES.map((index) =>
-              nextTokens[index] ? (
-                <TokenFigure
-                  key={index}
-                  token={nextTokens[index]}
-                  digitCount={digitCount}
-                  color={colors.text}
-                  heightRatio={HEIGHT_RATIOS.next}
-                  style={cell}
-                />
-              ) : (
-                <View key={index} style={[styles.flexible, cell]} />
-              ),
+          <View style={[styles.flexible, isStacked && styles.row, cellGap]}>
+            {firstCell}
+            {isCompact ? (
+              <View style={[styles.flexible, styles.row, cellGap]}>{laterCells}</View>
+            ) : (
+              laterCells
             )}
           </View>
         )}
@@ -93,4 +101,5 @@ const styles = StyleSheet.create({
   nowServing: { flex: 1, justifyContent: 'center' },
   row: { flexDirection: 'row' },
   nextColumn: { width: '26%' },
+  compactNextColumn: { width: '42%' },
 });
