@@ -18,9 +18,13 @@ export const sizes = {
   wideContentWidth: 1280,
   /** From this window width, screens may show two panes. */
   wideBreakpoint: 900,
+  /** Below this window width, divided by the font scale, rows stack their parts. */
+  narrowBreakpoint: 260,
+  /** The least width, at font scale 1, that holds a long word or a date. */
+  minColumnWidth: 140,
 };
 
-export const iconSizes = { sm: 14, md: 20, lg: 28 };
+export const iconSizes = { xs: 14, sm: 16, md: 20, lg: 28 };
 
 export const opacity = { pressed: 0.7, disabled: 0.45 };
 
@@ -31,6 +35,9 @@ export const shadows = {
 
 /** For the web's own elements and SVG text, which do not get the system font by default. */
 export const WEB_FONT_FAMILY = '-apple-system, BlinkMacSystemFont, "Segoe UI", Roboto, sans-serif';
+
+/** Headings are large already, so they follow the system's font scale only this far. */
+export const MAX_HEADING_SCALE = 1.4;
 
 export const typography = {
   hero: { fontSize: 72, lineHeight: 80, fontWeight: '800', fontVariant: ['tabular-nums'] },

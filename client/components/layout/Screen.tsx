@@ -3,7 +3,7 @@ import type { ReactNode, Ref } from 'react';
 import { KeyboardAvoidingView, ScrollView, View } from 'react-native';
 import { SafeAreaView, type Edge } from 'react-native-safe-area-context';
 import { Button, Column, createThemedStyles, Row, Text } from '@/components/ui';
-import { sizes, spacing } from '@/constants/tokens';
+import { MAX_HEADING_SCALE, sizes, spacing } from '@/constants/tokens';
 import { ConnectionBanner } from './ConnectionBanner';
 import { goBack } from './navigation';
 
@@ -52,12 +52,17 @@ export function Screen({
                 role="heading"
                 variant={isTab ? 'title' : 'heading'}
                 numberOfLines={2}
-                maxFontSizeMultiplier={1.4}
+                maxFontSizeMultiplier={MAX_HEADING_SCALE}
               >
                 {title}
               </Text>
               {subtitle ? (
-                <Text variant="small" isSecondary numberOfLines={2} maxFontSizeMultiplier={1.4}>
+                <Text
+                  variant="small"
+                  isSecondary
+                  numberOfLines={2}
+                  maxFontSizeMultiplier={MAX_HEADING_SCALE}
+                >
                   {subtitle}
                 </Text>
               ) : null}

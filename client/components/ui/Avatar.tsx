@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { radius, sizes } from '@/constants/tokens';
 import { Text } from './Text';
-import { createThemedStyles, useColors } from './theme';
+import { createThemedStyles, useColors, useIsNarrow } from './theme';
 
 function getInitials(name: string): string {
   const words = name.replace(/^(Dr|Prof)\.?\s+/i, '').match(/\p{L}[\p{L}\p{M}]*/gu) ?? [];
@@ -13,10 +13,14 @@ function getInitials(name: string): string {
     .toUpperCase();
 }
 
+/** Decorative, so it leaves its width to the name in a narrow layout. */
 export function Avatar({ name }: { name: string }): ReactNode {
+  const styles = useStyles();
+  const colors = useColors();
+  if (useIsNarrow()) return null;
   return (
-    <View aria-hidden style={useStyles().avatar}>
-      <Text variant="smallStrong" color={useColors().primary} allowFontScaling={false}>
+    <View aria-hidden style={styles.avatar}>
+      <Text variant="smallStrong" color={colors.primary} allowFontScaling={false}>
         {getInitials(name)}
       </Text>
     </View>

@@ -17,7 +17,7 @@ export function Badge({ label, tone = 'neutral', icon }: BadgeProps): ReactNode 
   const { fill, text } = useColors().tones[tone];
   return (
     <Row gap="xs" style={[styles.badge, { backgroundColor: fill }]}>
-      {icon && <Icon name={icon} size="sm" color={text} />}
+      {icon && <Icon name={icon} size="xs" color={text} />}
       <Text variant="caption" color={text}>
         {label}
       </Text>

@@ -72,7 +72,8 @@ export function Button({
       style={[
         styles.button,
         variant === 'main' && styles.main,
-        (isCompact || isIconOnly) && styles.compact,
+        isCompact && styles.compact,
+        isIconOnly && styles.iconOnly,
         isFlexible && styles.flexible,
         { backgroundColor: fill, borderColor: border },
       ]}
@@ -80,7 +81,7 @@ export function Button({
       {isLoading ? (
         <ActivityIndicator aria-hidden color={text} />
       ) : (
-        icon && <Icon name={icon} color={text} />
+        icon && <Icon name={icon} size={isCompact && !isIconOnly ? 'sm' : 'md'} color={text} />
       )}
       {!isIconOnly && (
         <Text variant={isCompact ? 'smallStrong' : 'strong'} color={text} isCentered>
@@ -105,6 +106,11 @@ const styles = StyleSheet.create({
     borderWidth: 1,
   },
   main: { minHeight: sizes.mainAction },
-  compact: { minHeight: sizes.touchTarget, paddingHorizontal: spacing.sm, gap: spacing.xs },
+  compact: {
+    minHeight: sizes.touchTarget,
+    paddingHorizontal: spacing.sm * 1.5,
+    gap: spacing.xs * 1.5,
+  },
+  iconOnly: { minHeight: sizes.touchTarget, paddingHorizontal: spacing.sm },
   flexible: { flexGrow: 1 },
 });

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { radius, sizes, spacing, typography } from '@/constants/tokens';
-import { Column } from './Stack';
+import { Column, WrappingColumn } from './Stack';
 import { Text } from './Text';
 import { createThemedStyles, useColors } from './theme';
 
@@ -8,7 +8,7 @@ export interface FieldProps {
   label: string;
   hint?: string;
   error?: string;
-  /** Shares the width of a Row. */
+  /** Shares the width of a wrapping Row. */
   isFlexible?: boolean;
 }
 
@@ -21,8 +21,9 @@ export function Field({
   children,
 }: FieldProps & { children: ReactNode }): ReactNode {
   const colors = useColors();
+  const Container = isFlexible ? WrappingColumn : Column;
   return (
-    <Column gap="xs" isFlexible={isFlexible}>
+    <Container gap="xs">
       <Text variant="label" isSecondary>
         {label}
       </Text>
@@ -37,7 +38,7 @@ export function Field({
           {hint}
         </Text>
       ) : null}
-    </Column>
+    </Container>
   );
 }
 

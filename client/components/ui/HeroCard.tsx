@@ -30,7 +30,7 @@ export function HeroCard({ label, figure, note, children }: HeroCardProps): Reac
         ) : null}
       </Row>
       {figure !== undefined && (
-        <Text variant="hero" color={brandColors.onNavy} maxFontSizeMultiplier={1.3}>
+        <Text variant="hero" color={brandColors.onNavy} allowFontScaling={false}>
           {figure}
         </Text>
       )}

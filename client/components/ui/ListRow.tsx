@@ -2,9 +2,9 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { sizes, spacing } from '@/constants/tokens';
 import { Icon, type IconName } from './Icon';
-import { Column } from './Stack';
+import { Column, Row } from './Stack';
 import { Text } from './Text';
-import { useColors } from './theme';
+import { useColors, useIsNarrow } from './theme';
 import { Touchable } from './Touchable';
 
 interface ListRowProps {
@@ -26,6 +26,7 @@ export function ListRow({
   onPress,
 }: ListRowProps): ReactNode {
   const colors = useColors();
+  const isNarrow = useIsNarrow();
   const content = (
     <>
       {icon ? <Icon name={icon} color={colors.primary} /> : leading}
@@ -36,8 +37,9 @@ export function ListRow({
             {subtitle}
           </Text>
         ) : null}
+        {isNarrow && <Row>{trailing}</Row>}
       </Column>
-      {trailing}
+      {!isNarrow && trailing}
       {onPress && <Icon name="chevron-right" />}
     </>
   );

@@ -1,8 +1,9 @@
 import { createContext, use, useEffect, useState, type ReactNode } from 'react';
 import { KeyboardAvoidingView, Modal, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { radius, shadows, sizes, spacing } from '@/constants/tokens';
+import { MAX_HEADING_SCALE, radius, shadows, sizes, spacing } from '@/constants/tokens';
 import { Button } from './Button';
+import { useOpenerFocus } from './keyboardFocus';
 import { SheetPanel, SheetRoot } from './SheetMotion';
 import { Column } from './Stack';
 import { Text } from './Text';
@@ -26,6 +27,7 @@ export function Sheet({ title, subtitle, onClose, children, footer }: SheetProps
   const isWide = useIsWide();
   const [isCovered, setIsCovered] = useState(false);
   const setIsParentCovered = use(ParentSheetContext);
+  useOpenerFocus();
   useEffect(() => {
     setIsParentCovered?.(true);
     return () => setIsParentCovered?.(false);
@@ -34,11 +36,21 @@ export function Sheet({ title, subtitle, onClose, children, footer }: SheetProps
   const header = (
     <View style={styles.header}>
       <Column gap="none" isFlexible>
-        <Text role="heading" aria-level={2} variant="heading">
+        <Text
+          role="heading"
+          aria-level={2}
+          variant="heading"
+          maxFontSizeMultiplier={MAX_HEADING_SCALE}
+        >
           {title}
         </Text>
         {subtitle ? (
-          <Text variant="small" isSecondary numberOfLines={2}>
+          <Text
+            variant="small"
+            isSecondary
+            numberOfLines={2}
+            maxFontSizeMultiplier={MAX_HEADING_SCALE}
+          >
             {subtitle}
           </Text>
         ) : null}
@@ -109,7 +121,7 @@ const useStyles = createThemedStyles((colors) => ({
     flexDirection: 'row',
     alignItems: 'center',
     padding: spacing.md,
-    paddingBottom: spacing.xs,
+    paddingBottom: spacing.sm,
   },
   content: { gap: spacing.md, padding: spacing.md, paddingTop: spacing.xs },
   footer: { padding: spacing.md, paddingTop: spacing.xs },

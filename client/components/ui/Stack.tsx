@@ -1,6 +1,12 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View, type FlexStyle, type ViewProps } from 'react-native';
-import { spacing, type Spacing } from '@/constants/tokens';
+import {
+  StyleSheet,
+  useWindowDimensions,
+  View,
+  type FlexStyle,
+  type ViewProps,
+} from 'react-native';
+import { sizes, spacing, type Spacing } from '@/constants/tokens';
 
 interface StackProps extends ViewProps {
   gap?: Spacing;
@@ -38,6 +44,12 @@ export function Row({
   return (
     <Column align="center" {...props} style={[styles.row, isWrapping && styles.wrapping, style]} />
   );
+}
+
+/** Shares the free width of a wrapping Row, or takes a new line when too little is left for text. */
+export function WrappingColumn(props: Omit<StackProps, 'isFlexible' | 'style'>): ReactNode {
+  const flexBasis = sizes.minColumnWidth * useWindowDimensions().fontScale;
+  return <Column {...props} style={{ flexGrow: 1, flexShrink: 1, flexBasis }} />;
 }
 
 const styles = StyleSheet.create({

@@ -9,6 +9,7 @@ import {
   type ViewStyle,
 } from 'react-native';
 import { opacity, sizes } from '@/constants/tokens';
+import { useRetainedFocus } from './keyboardFocus';
 
 /** react-native-web presses only a button on Space, which keyboard users expect of every control. */
 function getSpaceKeyProps({ role = 'button', disabled, onPress }: PressableProps): object | null {
@@ -27,8 +28,10 @@ export function Touchable({
   style,
   ...props
 }: Omit<PressableProps, 'style'> & { style?: StyleProp<ViewStyle> }): ReactNode {
+  const ref = useRetainedFocus(Boolean(props.disabled));
   return (
     <Pressable
+      ref={ref}
       role="button"
       {...getSpaceKeyProps(props)}
       {...props}

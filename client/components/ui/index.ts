@@ -18,6 +18,7 @@ export * from './RadioCards';
 export * from './Section';
 export * from './Sheet';
 export * from './Skeleton';
+export * from './SkipLink';
 export * from './Stack';
 export * from './StatTile';
 export * from './SwitchRow';

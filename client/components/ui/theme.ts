@@ -26,3 +26,9 @@ export function createThemedStyles<Styles extends StyleSheet.NamedStyles<Styles>
 export function useIsWide(): boolean {
   return useWindowDimensions().width >= sizes.wideBreakpoint;
 }
+
+/** True when large text or zoom leaves no room for anything beside a row's text. */
+export function useIsNarrow(): boolean {
+  const { width, fontScale } = useWindowDimensions();
+  return width / fontScale < sizes.narrowBreakpoint;
+}

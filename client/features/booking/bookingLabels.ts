@@ -32,5 +32,5 @@ export function getLeaveQuestion(
 }
 
 export function formatScheduleTitle(schedule: Schedule): string {
-  return `${schedule.doctorName}, ${formatScheduleTime(schedule)}`;
+  return `${formatScheduleTime(schedule)} · ${schedule.doctorName}`;
 }

@@ -11,6 +11,7 @@ import {
   Text,
   Touchable,
   useColors,
+  useIsNarrow,
 } from '@/components/ui';
 import { radius, sizes, spacing } from '@/constants/tokens';
 import { useNow } from '@/shared/hooks/useNow';
@@ -63,11 +64,19 @@ export const AppointmentRow = memo(function AppointmentRow({
 }: AppointmentRowProps): ReactNode {
   const styles = useStyles();
   const colors = useColors();
+  const isNarrow = useIsNarrow();
   const { id, token, patient, status, priority, arrivedAt } = appointment;
   const isServed = status === 'in_consultation';
   return (
-    <View role="group" aria-label={`Token ${token}`} style={styles.row}>
-      <Touchable style={styles.link} onPress={() => router.push(`/appointments/${id}`)}>
+    <View
+      role="group"
+      aria-label={`Token ${token}`}
+      style={[styles.card, isNarrow ? styles.stacked : styles.inline]}
+    >
+      <Touchable
+        style={[styles.link, !isNarrow && styles.inlineLink]}
+        onPress={() => router.push(`/appointments/${id}`)}
+      >
         <View style={[styles.tokenDisc, isServed && styles.servedDisc]}>
           <Text
             variant="strong"
@@ -78,7 +87,11 @@ export const AppointmentRow = memo(function AppointmentRow({
           </Text>
         </View>
         <Column gap="none" isFlexible>
-          <Text variant="strong" numberOfLines={1} isSecondary={!isAppointmentOpen(status)}>
+          <Text
+            variant="strong"
+            numberOfLines={isNarrow ? 2 : 1}
+            isSecondary={!isAppointmentOpen(status)}
+          >
             {patient.name}
           </Text>
           {caption && (
@@ -103,18 +116,17 @@ export const AppointmentRow = memo(function AppointmentRow({
 });
 
 const useStyles = createThemedStyles((colors) => ({
-  row: {
-    flexDirection: 'row',
-    alignItems: 'center',
+  card: {
     marginBottom: spacing.xs,
-    paddingRight: spacing.xs,
     borderRadius: radius.card,
     borderWidth: 1,
     borderColor: colors.border,
     backgroundColor: colors.card,
   },
+  inline: { flexDirection: 'row', alignItems: 'center', paddingRight: spacing.xs },
+  stacked: { flexDirection: 'column', gap: spacing.xs, padding: spacing.xs },
+  inlineLink: { flex: 1 },
   link: {
-    flex: 1,
     flexDirection: 'row',
     alignItems: 'center',
     gap: spacing.sm,

@@ -63,7 +63,7 @@ export function EditPatientSheet({
       onClose={onClose}
     >
       <FormTextField name="name" label="Name" autoCapitalize="words" />
-      <Row align="flex-start">
+      <Row align="flex-start" isWrapping>
         <FormTextField name="phone" label="Phone" inputMode="tel" isFlexible />
         <FormNumberField name="age" label="Age" isFlexible />
       </Row>

@@ -3,7 +3,7 @@ import { isScheduleOpen, type AppointmentDetail } from '@turnwell/domain';
 import { useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
 import { getVisibleData, QueryFallback, QueryView, Screen } from '@/components/layout';
-import { Badge, Column, HeroCard, Row, Section, Text } from '@/components/ui';
+import { Badge, HeroCard, Row, Section, Text } from '@/components/ui';
 import { brandColors } from '@/constants/colors';
 import { UndoBar } from '@/features/queue/components/UndoBar';
 import { useScheduleDetail } from '@/features/schedules/hooks/useSchedules';
@@ -13,11 +13,12 @@ import { getAppointmentBadge, PRIORITY_BADGES } from '../appointmentLabels';
 import { AppointmentActions } from '../components/AppointmentActions';
 import { EventHistory } from '../components/EventHistory';
 import { PatientCard } from '../components/PatientCard';
+import { PatientHeading } from '../components/PatientHeading';
 import { StatusButtons } from '../components/StatusButtons';
 import { fetchAppointment, getAppointmentKey } from '../services/appointment.service';
 
 function LoadedAppointment({ appointment }: { appointment: AppointmentDetail }): ReactNode {
-  const { id, token, patient, note, priority, priorityReason, events } = appointment;
+  const { id, patient, note, priority, priorityReason, events } = appointment;
   const today = useClinicToday();
   const scheduleQuery = useScheduleDetail(appointment.scheduleId);
   const schedule = scheduleQuery.data?.schedule;
@@ -36,22 +37,12 @@ function LoadedAppointment({ appointment }: { appointment: AppointmentDetail }):
       }
     >
       <HeroCard label="Token" note={schedule && schedule.date !== today ? 'Not today' : undefined}>
-        <Row gap="md">
-          <Column>
-            <Text variant="hero" color={brandColors.onNavy} allowFontScaling={false}>
-              {token}
-            </Text>
-          </Column>
-          <Column isFlexible>
-            <Text variant="heading" color={brandColors.onNavy} selectable>
-              {patient.name}
-            </Text>
-            <Row gap="xs" isWrapping>
-              <Badge {...getAppointmentBadge(appointment)} />
-              <Badge {...priorityBadge} label={`${priorityBadge.label} priority`} />
-            </Row>
-          </Column>
-        </Row>
+        <PatientHeading appointment={appointment} selectable>
+          <Row gap="xs" isWrapping>
+            <Badge {...getAppointmentBadge(appointment)} />
+            <Badge {...priorityBadge} label={`${priorityBadge.label} priority`} />
+          </Row>
+        </PatientHeading>
         {priorityReason && <Text color={brandColors.onNavySecondary}>{priorityReason}</Text>}
       </HeroCard>
       <PatientCard patient={patient} note={note} />

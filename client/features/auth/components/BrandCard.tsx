@@ -11,7 +11,7 @@ export function BrandCard(): ReactNode {
   return (
     <Row gap="none" style={styles.card}>
       <Image aria-hidden source={markImage} style={styles.mark} />
-      <Column gap="none" isFlexible>
+      <Column gap="none" isFlexible style={styles.text}>
         <Text variant="heading" color={brandColors.onNavy}>
           Turnwell
         </Text>
@@ -25,5 +25,6 @@ export function BrandCard(): ReactNode {
 
 const styles = StyleSheet.create({
   card: { paddingRight: spacing.md, borderRadius: radius.lg, backgroundColor: brandColors.navy },
+  text: { paddingVertical: spacing.sm },
   mark: { width: MARK_SIZE, height: MARK_SIZE },
 });

@@ -1,7 +1,7 @@
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { goToTab, QueryView, Screen } from '@/components/layout';
-import { Avatar, Badge, Button, ListRow, RowGroup } from '@/components/ui';
+import { Avatar, Button, ListRow, RowGroup } from '@/components/ui';
 import { useAccount, useSelectedMembership } from '@/shared/session/membership';
 import { selectClinic } from '@/shared/session/sessionStore';
 import { AccessNotice } from '../components/AccessNotice';
@@ -31,9 +31,8 @@ export function ClinicPickerScreen({ isTab }: { isTab?: boolean }): ReactNode {
               <ListRow
                 key={clinicId}
                 title={clinicName}
-                subtitle={ROLE_LABELS[role]}
+                subtitle={`${ROLE_LABELS[role]}${clinicId === currentClinicId ? ' · Current' : ''}`}
                 leading={<Avatar name={clinicName} />}
-                trailing={clinicId === currentClinicId && <Badge label="Current" tone="success" />}
                 onPress={() => openClinic(clinicId)}
               />
             ))}

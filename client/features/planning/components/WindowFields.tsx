@@ -8,7 +8,7 @@ export function WindowFields(): ReactNode {
   const [startTime, endTime] = useWatch({ name: ['startTime', 'endTime'] });
   return (
     <>
-      <Row align="flex-start">
+      <Row align="flex-start" isWrapping>
         <FormDateTimeField name="startTime" label="Start" mode="time" isFlexible />
         <FormDateTimeField name="endTime" label="End" mode="time" isFlexible />
       </Row>

@@ -1,8 +1,9 @@
 import { getZonedTime, type Appointment, type QueueState, type Schedule } from '@turnwell/domain';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
-import { Button, Column, HeroCard, Row, showToast, Text, Touchable } from '@/components/ui';
+import { Button, HeroCard, Row, showToast, Text, Touchable } from '@/components/ui';
 import { brandColors } from '@/constants/colors';
+import { PatientHeading } from '@/features/appointments/components/PatientHeading';
 import { changeAppointmentStatus } from '@/features/appointments/services/appointment.service';
 import { useWrite } from '@/shared/hooks/useWrite';
 import { useMembership } from '@/shared/session/membership';
@@ -34,23 +35,13 @@ function Consultation({ schedule, appointment, isLocked }: ConsultationProps): R
   return (
     <>
       <Touchable onPress={() => router.push(`/appointments/${appointment.id}`)}>
-        <Row gap="md">
-          <Column>
-            <Text variant="hero" color={brandColors.onNavy} allowFontScaling={false}>
-              {appointment.token}
+        <PatientHeading appointment={appointment} numberOfLines={2}>
+          {appointment.startedAt && (
+            <Text variant="small" color={brandColors.onNavySecondary}>
+              Started {getZonedTime(appointment.startedAt, timezone)}
             </Text>
-          </Column>
-          <Column gap="none" isFlexible>
-            <Text variant="heading" color={brandColors.onNavy} numberOfLines={2}>
-              {appointment.patient.name}
-            </Text>
-            {appointment.startedAt && (
-              <Text variant="small" color={brandColors.onNavySecondary}>
-                Started {getZonedTime(appointment.startedAt, timezone)}
-              </Text>
-            )}
-          </Column>
-        </Row>
+          )}
+        </PatientHeading>
       </Touchable>
       {appointment.note && (
         <Text variant="small" color={brandColors.onNavySecondary} numberOfLines={2}>

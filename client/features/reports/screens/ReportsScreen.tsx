@@ -2,7 +2,7 @@ import { addDays, formatDate } from '@turnwell/domain';
 import { dateRangeSchema, type DateRange } from '@turnwell/domain/inputs';
 import { useState, type ReactNode } from 'react';
 import { Screen } from '@/components/layout';
-import { Button, Chips, Column, DateTimeField, Row } from '@/components/ui';
+import { Button, Chips, Column, DateTimeField, Row, useIsNarrow } from '@/components/ui';
 import { DoctorFilter } from '@/features/schedules/components/DoctorFilter';
 import { useWrite } from '@/shared/hooks/useWrite';
 import { useClinicToday, useHasPermission, useMembership } from '@/shared/session/membership';
@@ -23,6 +23,7 @@ function getRecentRange(today: string, dayCount: number): DateRange {
 }
 
 export function ReportsScreen(): ReactNode {
+  const isNarrow = useIsNarrow();
   const { clinicId } = useMembership();
   const canExport = useHasPermission('manageClinic');
   const today = useClinicToday();
@@ -60,6 +61,7 @@ export function ReportsScreen(): ReactNode {
             label="Export CSV"
             icon="download"
             isCompact
+            isIconOnly={isNarrow}
             isWrite
             isLoading={csvExport.isPending}
             onPress={() => csvExport.mutate(query)}
@@ -70,7 +72,7 @@ export function ReportsScreen(): ReactNode {
       <Column>
         <Chips label="Period" choices={PERIOD_CHOICES} value={dayCount} onChange={setDayCount} />
         {dayCount === null && (
-          <Row align="flex-start">
+          <Row align="flex-start" isWrapping>
             {renderDateField('fromDate', 'From')}
             {renderDateField('toDate', 'To')}
           </Row>

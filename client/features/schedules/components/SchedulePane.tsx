@@ -1,10 +1,10 @@
 import { FlashList, type ListRenderItem } from '@shopify/flash-list';
 import { isScheduleOpen, type Appointment } from '@turnwell/domain';
 import { router } from 'expo-router';
-import { useCallback, type ReactNode } from 'react';
+import { useCallback, useRef, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { getVisibleData, QueryFallback } from '@/components/layout';
-import { Button, Column, EmptyState, Row } from '@/components/ui';
+import { Button, Column, EmptyState, Row, SkipLink } from '@/components/ui';
 import { spacing } from '@/constants/tokens';
 import { AppointmentRow } from '@/features/appointments/components/AppointmentRow';
 import { WalkInButton } from '@/features/booking/components/WalkInButton';
@@ -24,6 +24,7 @@ export function SchedulePane({ scheduleId }: { scheduleId: string }): ReactNode 
   const query = useScheduleDetail(scheduleId);
   const detail = getVisibleData(query);
   const isOpen = detail !== undefined && isScheduleOpen(detail.schedule.status);
+  const footerRef = useRef<View>(null);
   const renderRow = useCallback<ListRenderItem<Appointment>>(
     ({ item }) => <AppointmentRow appointment={item} isScheduleOpen={isOpen} />,
     [isOpen],
@@ -41,7 +42,12 @@ export function SchedulePane({ scheduleId }: { scheduleId: string }): ReactNode 
         data={detail.appointments}
         keyExtractor={getAppointmentId}
         renderItem={renderRow}
-        ListHeaderComponent={<ScheduleHeader detail={detail} />}
+        ListHeaderComponent={
+          <>
+            <ScheduleHeader detail={detail} />
+            <SkipLink label="Jump past the list" targetRef={footerRef} />
+          </>
+        }
         ListHeaderComponentStyle={styles.header}
         ListEmptyComponent={
           <EmptyState
@@ -58,7 +64,7 @@ export function SchedulePane({ scheduleId }: { scheduleId: string }): ReactNode 
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={styles.content}
       />
-      <Column style={styles.footer}>
+      <View ref={footerRef} tabIndex={-1} style={styles.footer}>
         {isOpen && <UndoBar scheduleId={scheduleId} />}
         {isOpen && (
           <Row align="stretch" isWrapping>
@@ -71,7 +77,7 @@ export function SchedulePane({ scheduleId }: { scheduleId: string }): ReactNode 
             <WalkInButton schedule={detail.schedule} variant="main" isFlexible />
           </Row>
         )}
-      </Column>
+      </View>
     </Column>
   );
 }
@@ -79,5 +85,5 @@ export function SchedulePane({ scheduleId }: { scheduleId: string }): ReactNode 
 const styles = StyleSheet.create({
   content: { paddingHorizontal: spacing.md, paddingTop: spacing.xs },
   header: { paddingBottom: spacing.sm },
-  footer: { paddingHorizontal: spacing.md, paddingVertical: spacing.sm },
+  footer: { gap: spacing.sm, paddingHorizontal: spacing.md, paddingVertical: spacing.sm },
 });

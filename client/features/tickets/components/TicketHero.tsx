@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { Badge, Column, HeroCard, Row, Text } from '@/components/ui';
 import { brandColors } from '@/constants/colors';
+import { MAX_HEADING_SCALE } from '@/constants/tokens';
 import { describeStatus } from '@/features/board/boardText';
 import { SCHEDULE_STATUS_BADGES } from '@/features/schedules/scheduleLabels';
 import { formatLocalizedDate, formatRoom } from '@/shared/i18n/format';
@@ -17,7 +18,7 @@ export function TicketHero({ ticket: { token, board } }: { ticket: Ticket }): Re
       note={schedule ? formatLocalizedDate(schedule.date, language) : undefined}
     >
       <Row justify="space-between" isWrapping>
-        <Text variant="hero" color={brandColors.onNavy} maxFontSizeMultiplier={1.3}>
+        <Text variant="hero" color={brandColors.onNavy} allowFontScaling={false}>
           {token}
         </Text>
         {schedule && isScheduleOpen(schedule.status) && (
@@ -25,14 +26,23 @@ export function TicketHero({ ticket: { token, board } }: { ticket: Ticket }): Re
             <Text variant="small" color={brandColors.onNavySecondary}>
               {t('board.nowServing')}
             </Text>
-            <Text variant="title" color={brandColors.coral}>
+            <Text
+              variant="title"
+              color={brandColors.coral}
+              maxFontSizeMultiplier={MAX_HEADING_SCALE}
+            >
               {board.nowServingToken ?? '–'}
             </Text>
           </Column>
         )}
       </Row>
       <Row>
-        <Text variant="heading" color={brandColors.onNavy}>
+        <Text
+          variant="heading"
+          color={brandColors.onNavy}
+          numberOfLines={2}
+          maxFontSizeMultiplier={MAX_HEADING_SCALE}
+        >
           {board.doctorName}
         </Text>
       </Row>

@@ -1,6 +1,7 @@
 import { isAppointmentOpen, type Ticket } from '@turnwell/domain';
 import type { ReactNode } from 'react';
 import { Card, Column, LiveAnnouncement, Notice, Text } from '@/components/ui';
+import { MAX_HEADING_SCALE } from '@/constants/tokens';
 import { describeLastUpdate, describeStatus } from '@/features/board/boardText';
 import type { LiveQuery } from '@/features/board/hooks/useLiveQuery';
 import { useServerNow } from '@/features/board/hooks/useServerNow';
@@ -28,7 +29,13 @@ export function TicketView({
 
   return (
     <>
-      <Text role="heading" variant="heading" isCentered>
+      <Text
+        role="heading"
+        variant="heading"
+        isCentered
+        numberOfLines={2}
+        maxFontSizeMultiplier={MAX_HEADING_SCALE}
+      >
         {board.clinicName}
       </Text>
       {query.isReconnecting && (
