@@ -1,5 +1,5 @@
-import type { ReactNode } from 'react';
-import { ScrollView } from 'react-native';
+import { useRef, type ReactNode } from 'react';
+import { ScrollView, type LayoutChangeEvent } from 'react-native';
 import { radius, spacing } from '@/constants/tokens';
 import { Row } from './Stack';
 import { Text } from './Text';
@@ -24,10 +24,17 @@ interface ChipProps {
   label: string;
   isSelected: boolean;
   onPress: () => void;
+  onLayout?: (event: LayoutChangeEvent) => void;
   role?: 'radio' | 'checkbox';
 }
 
-export function Chip({ label, isSelected, onPress, role = 'radio' }: ChipProps): ReactNode {
+export function Chip({
+  label,
+  isSelected,
+  onPress,
+  onLayout,
+  role = 'radio',
+}: ChipProps): ReactNode {
   const styles = useStyles();
   const colors = useColors();
   return (
@@ -35,6 +42,7 @@ export function Chip({ label, isSelected, onPress, role = 'radio' }: ChipProps):
       role={role}
       aria-checked={isSelected}
       onPress={onPress}
+      onLayout={onLayout}
       style={[styles.chip, isSelected && styles.selected]}
     >
       <Text
@@ -57,6 +65,9 @@ export function Chips<Value>({
   isScrollable,
 }: ChoiceProps<Value> & { isScrollable?: boolean }): ReactNode {
   const styles = useStyles();
+  const scrollerRef = useRef<ScrollView>(null);
+  const scrollToChip = ({ nativeEvent: { layout } }: LayoutChangeEvent): void =>
+    scrollerRef.current?.scrollTo({ x: Math.max(0, layout.x - spacing.xxl), animated: false });
   const chips = (
     <Row role="radiogroup" aria-label={label} isWrapping={!isScrollable}>
       {choices.map((choice) => (
@@ -65,6 +76,7 @@ export function Chips<Value>({
           label={choice.label}
           isSelected={choice.value === value}
           onPress={() => onChange(choice.value)}
+          onLayout={isScrollable && choice.value === value ? scrollToChip : undefined}
         />
       ))}
     </Row>
@@ -72,6 +84,7 @@ export function Chips<Value>({
   if (!isScrollable) return chips;
   return (
     <ScrollView
+      ref={scrollerRef}
       horizontal
       showsHorizontalScrollIndicator={false}
       keyboardShouldPersistTaps="handled"

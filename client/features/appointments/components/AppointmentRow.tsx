@@ -22,8 +22,8 @@ import { changeAppointmentStatus } from '../services/appointment.service';
 interface AppointmentRowProps {
   appointment: Appointment;
   isScheduleOpen: boolean;
-  /** Says which schedule the row is from. */
-  caption?: string;
+  /** Lines below the name that tell search results apart. */
+  captions?: string[];
   action?: ReactNode;
 }
 
@@ -59,12 +59,13 @@ function ArrivedButton({ appointment }: { appointment: Appointment }): ReactNode
 export const AppointmentRow = memo(function AppointmentRow({
   appointment,
   isScheduleOpen,
-  caption,
+  captions,
   action,
 }: AppointmentRowProps): ReactNode {
   const styles = useStyles();
   const colors = useColors();
   const isNarrow = useIsNarrow();
+  const lineCount = isNarrow ? 2 : 1;
   const { id, token, patient, status, priority, arrivedAt } = appointment;
   const isServed = status === 'in_consultation';
   return (
@@ -87,18 +88,14 @@ export const AppointmentRow = memo(function AppointmentRow({
           </Text>
         </View>
         <Column gap="none" isFlexible>
-          <Text
-            variant="strong"
-            numberOfLines={isNarrow ? 2 : 1}
-            isSecondary={!isAppointmentOpen(status)}
-          >
+          <Text variant="strong" numberOfLines={lineCount} isSecondary={!isAppointmentOpen(status)}>
             {patient.name}
           </Text>
-          {caption && (
-            <Text variant="small" isSecondary numberOfLines={2}>
+          {captions?.map((caption) => (
+            <Text key={caption} variant="small" isSecondary numberOfLines={lineCount}>
               {caption}
             </Text>
-          )}
+          ))}
           <Row gap="xs" isWrapping>
             <Badge {...getAppointmentBadge(appointment)} />
             {priority !== 'normal' && <Badge {...PRIORITY_BADGES[priority]} />}

@@ -13,13 +13,12 @@ import { AppointmentRow } from './AppointmentRow';
 
 function renderMatch(match: AppointmentMatch): ReactElement {
   const { schedule, patient } = match;
-  const caption = [`${schedule.startTime} ${schedule.doctorName}`, patient.phone]
-    .filter(Boolean)
-    .join('\n');
+  const captions = [`${schedule.startTime} ${schedule.doctorName}`];
+  if (patient.phone) captions.push(patient.phone);
   return (
     <AppointmentRow
       appointment={match}
-      caption={caption}
+      captions={captions}
       isScheduleOpen={isScheduleOpen(schedule.status)}
     />
   );

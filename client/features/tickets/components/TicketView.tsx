@@ -32,7 +32,6 @@ export function TicketView({
       <Text
         role="heading"
         variant="heading"
-        isCentered
         numberOfLines={2}
         maxFontSizeMultiplier={MAX_HEADING_SCALE}
       >
