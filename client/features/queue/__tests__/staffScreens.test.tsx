@@ -97,3 +97,11 @@ test('the second half of a double tap does not check in the row that moved under
     'appointment-1',
   ]);
 });
+
+test('Queue refetches after 30 seconds without a socket event', async () => {
+  const app = renderApp('/queue', { responses });
+  await screen.findByText('Ready to call');
+  app.responses[`GET ${SCHEDULE_PATH}`] = calledDetail;
+  act(() => jest.advanceTimersByTime(30_000));
+  expect(await screen.findByText('Started 09:30')).toBeOnTheScreen();
+});
