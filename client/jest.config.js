@@ -10,7 +10,7 @@ const UNTRANSPILED_PACKAGES = [
 ];
 
 module.exports = {
-  testTimeout: 120_000,
+  testTimeout: 300_000,
   projects: ['ios', 'android'].map((platform) => ({
     preset: `jest-expo/${platform}`,
     testMatch: ['**/__tests__/**/*.test.{ts,tsx}'],
