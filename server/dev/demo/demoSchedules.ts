@@ -8,7 +8,7 @@ import {
   type Schedule,
 } from '@turnwell/domain';
 import type { ScheduleInput } from '@turnwell/domain/inputs';
-import { inArray } from 'drizzle-orm';
+import { and, inArray, sql } from 'drizzle-orm';
 import { appointments } from '../../src/models/appointment.model';
 import { schedules } from '../../src/models/schedule.model';
 import { createDoctor } from '../../src/modules/doctors/doctor.service';
@@ -107,7 +107,7 @@ export async function seedDoctor(
   return doctorId;
 }
 
-/** Seeds the doctor's current window, and deletes the schedules that overlap it. */
+/** Seeds the doctor's current window, in place of overlapping schedules that nobody has changed. */
 export async function replaceCurrentSchedule(
   scope: ClinicScope,
   patientIds: string[],
@@ -117,6 +117,11 @@ export async function replaceCurrentSchedule(
   const window = getCurrentWindow(doctor, member.timezone);
   const nearbyWindows = await listNearbyWindows(db, doctor.id, [window.date]);
   const overlappingIds = findOverlappingWindows(nearbyWindows, [window]).map(({ id }) => id);
+  // The doctor's login is the last row of the first seed.
+  const isChanged = sql`${schedules.updatedAt} > (
+    select created_at from users where email = ${TEST_LOGINS.doctor.email})`;
+  if (await db.$count(schedules, and(inArray(schedules.id, overlappingIds), isChanged))) return;
+
   await db.delete(appointments).where(inArray(appointments.scheduleId, overlappingIds));
   await db.delete(schedules).where(inArray(schedules.id, overlappingIds));
   const schedule = await createSchedule(scope, { ...window, doctorId: doctor.id });

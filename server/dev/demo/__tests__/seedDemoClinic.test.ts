@@ -14,7 +14,7 @@ async function listBusyScheduleIds() {
     .map(({ id }) => id);
 }
 
-test('the demo has two busy queues, keeps them on a restart, and has new ones days later', async () => {
+test('the demo has two busy queues, has new ones days later, and never replaces a changed one', async () => {
   await seedDemoClinic(server.context);
   let previousIds = await listBusyScheduleIds();
   expect(previousIds).toHaveLength(2);
@@ -35,4 +35,13 @@ test('the demo has two busy queues, keeps them on a restart, and has new ones da
     expect(currentIds.filter((id) => !previousIds.includes(id))).toHaveLength(2);
     previousIds = currentIds;
   }
+
+  await server.query(
+    `update schedules set status = 'completed', updated_at = now() where id = any($1)`,
+    [previousIds],
+  );
+  await seedDemoClinic(server.context);
+  expect(
+    await server.query('select id from schedules where id = any($1)', [previousIds]),
+  ).toHaveLength(2);
 });
