@@ -8,7 +8,6 @@ import { generateId } from '../../shared/ids';
 import { deleteUnusedPatient, insertPatients, updatePatient } from '../patients/patient.store';
 import { runPatientTransaction } from '../patients/patient.transaction';
 import { runScheduleTransaction, type ScheduleTransaction } from '../queue/queue.transaction';
-import { saveUndoSnapshot } from '../queue/undo.store';
 import { readAppointmentDetail } from './appointment.reader';
 
 function runAppointmentTransaction<Result>(
@@ -30,9 +29,8 @@ export function changeAppointmentStatus(
 ): Promise<Undoable<AppointmentDetail>> {
   return runAppointmentTransaction(scope, appointmentId, async (transaction, queue) => {
     const change = actions.changeAppointmentStatus(queue, appointmentId, status, transaction.now);
-    const [, actionId, detail] = await Promise.all([
-      transaction.saveChanges([change]),
-      saveUndoSnapshot(transaction.db, scope.member.userId, change),
+    const [actionId, detail] = await Promise.all([
+      transaction.saveUndoableChange(change),
       readAppointmentDetail(transaction.db, scope.member, appointmentId),
     ]);
     return { actionId, ...detail };

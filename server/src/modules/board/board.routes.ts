@@ -1,29 +1,24 @@
-import { createTextSchema } from '@turnwell/domain/inputs';
-import { matchedData } from 'express-validator';
+import { parseInput } from '@turnwell/domain/inputs';
 import { definePublicRoute } from '../../shared/http/route';
-import { checkQueryField } from '../../shared/http/validation';
 import { getBoard, getLobby } from './board.service';
-
-const validation = [checkQueryField('displayKey', createTextSchema('Display key', 0, 200))];
+import { displayAccessSchema } from './board.validation';
 
 export const boardRoutes = [
   definePublicRoute({
     method: 'get',
     path: '/public/clinics/:clinicId/doctors/:doctorId/board',
-    validation,
-    controller: (scope, request) =>
+    controller: (scope, { params, query }) =>
       getBoard(
         scope,
-        request.params.clinicId,
-        request.params.doctorId,
-        matchedData(request).displayKey,
+        params.clinicId,
+        params.doctorId,
+        parseInput(displayAccessSchema, query).displayKey,
       ),
   }),
   definePublicRoute({
     method: 'get',
     path: '/public/clinics/:clinicId/lobby',
-    validation,
-    controller: (scope, request) =>
-      getLobby(scope, request.params.clinicId, matchedData(request).displayKey),
+    controller: (scope, { params, query }) =>
+      getLobby(scope, params.clinicId, parseInput(displayAccessSchema, query).displayKey),
   }),
 ];

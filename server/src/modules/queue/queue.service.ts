@@ -11,7 +11,7 @@ import type { ClinicScope } from '../../shared/context';
 import { readAppointments, readQueueState } from './queue.reader';
 import type { QueueSelection } from './queue.store';
 import { runScheduleTransaction, type ScheduleTransaction } from './queue.transaction';
-import { findUndoSnapshot, saveUndoSnapshot } from './undo.store';
+import { findUndoSnapshot } from './undo.store';
 
 type QueueAction<Input> = (queue: actions.Queue, input: Input, now: string) => actions.QueueChange;
 type QueueService<Input, Result> = (
@@ -53,9 +53,9 @@ function createUndoableService<Input>(
       { scheduleIds: [scheduleId], omitsBooked: true },
       async (transaction) => {
         const change = action(transaction.getQueue(scheduleId), input, transaction.now);
-        const [state, actionId] = await Promise.all([
-          saveAndReadState(transaction, change),
-          saveUndoSnapshot(transaction.db, scope.member.userId, change),
+        const [actionId, state] = await Promise.all([
+          transaction.saveUndoableChange(change),
+          readQueueState(transaction.db, change.after),
         ]);
         return { actionId, ...state };
       },

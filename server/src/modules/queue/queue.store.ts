@@ -1,4 +1,10 @@
-import type { Queue, QueueChange, QueueEntry, StoredSchedule } from '@turnwell/domain/queue';
+import {
+  createUndoSnapshot,
+  type Queue,
+  type QueueChange,
+  type QueueEntry,
+  type StoredSchedule,
+} from '@turnwell/domain/queue';
 import { sql, type SQL } from 'drizzle-orm';
 import {
   IS_APPOINTMENT_ACTIVE,
@@ -110,7 +116,9 @@ const deleteEntries = prepareStatement<{ deletedIds: string[] }>(
 );
 
 // `entryIds` repeats the join condition so that the planner always uses the primary key.
-const updateQueue = prepareStatement<WriteParameters & { entryIds: string[]; events: string }>(
+const updateQueue = prepareStatement<
+  WriteParameters & { entryIds: string[]; events: string; actionId?: string; snapshot?: string }
+>(
   'update_queue',
   sql`with updated_entries as (
       update appointments a set (${WRITABLE_COLUMNS}) = (${WRITABLE_VALUES})
@@ -122,6 +130,10 @@ const updateQueue = prepareStatement<WriteParameters & { entryIds: string[]; eve
       from json_to_recordset(${placeholder('events')}) e("appointmentId" uuid, action event_action,
         "fromStatus" appointment_status, "toStatus" appointment_status,
         priority appointment_priority, reason text)
+    ), inserted_snapshot as (
+      insert into undo_snapshots (id, schedule_id, user_id, snapshot)
+      select action_id, ${placeholder('id')}, ${placeholder('userId')}, ${placeholder('snapshot')}
+      from cast(${placeholder('actionId')} as uuid) action_id where action_id is not null
     )
     update schedules set doctor_id = ${placeholder('doctorId')}, date = ${placeholder('date')},
       start_time = ${placeholder('startTime')}, end_time = ${placeholder('endTime')},
@@ -136,11 +148,15 @@ const updateQueue = prepareStatement<WriteParameters & { entryIds: string[]; eve
     where id = ${placeholder('id')}`,
 );
 
-/** Sends every statement before it returns, so a read started next sees the change. */
+/**
+ * Sends every statement before it returns, so a read started next sees the change. With `actionId`,
+ * it also stores the snapshot from which `userId` can undo the change.
+ */
 export function writeQueueChange(
   transaction: Database,
   userId: string | null,
   change: QueueChange,
+  actionId?: string,
 ): Promise<unknown> {
   const { after, createdEntries, updatedEntries, deletedIds, events } = change;
   const newEntries = createdEntries.map((entry) => ({ ticketCode: generateLinkKey(), ...entry }));
@@ -157,6 +173,8 @@ export function writeQueueChange(
       entries: JSON.stringify(updatedEntries),
       entryIds: updatedEntries.map(({ id }) => id),
       events: JSON.stringify(events),
+      actionId,
+      snapshot: actionId && JSON.stringify(createUndoSnapshot(change)),
       ...after.schedule,
     }),
   ]);

@@ -2,6 +2,7 @@ import { assertDoctorAccess, DomainError, requireFound } from '@turnwell/domain'
 import type { Queue, QueueChange } from '@turnwell/domain/queue';
 import type { ActorScope } from '../../shared/context';
 import { runTransaction, type Database } from '../../shared/database/connection';
+import { generateId } from '../../shared/ids';
 import { createScheduleEvent, type BusEvent } from '../../shared/realtime/eventBus';
 import { lockQueues, writeQueueChange, type QueueSelection } from './queue.store';
 
@@ -40,7 +41,7 @@ export class ScheduleTransaction {
   }
 
   /** Writes `changes` and their notifications. A read started in the same tick shares the round trip. */
-  async saveChanges(changes: QueueChange[]): Promise<void> {
+  async saveChanges(changes: QueueChange[], actionId?: string): Promise<void> {
     const { member, writeQueueNotifications } = this.scope;
     for (const { before, after } of changes) {
       for (const doctorId of new Set([before.schedule.doctorId, after.schedule.doctorId])) {
@@ -48,10 +49,19 @@ export class ScheduleTransaction {
       }
     }
     const [, notificationEvents] = await Promise.all([
-      Promise.all(changes.map((change) => writeQueueChange(this.db, member.userId, change))),
+      Promise.all(
+        changes.map((change) => writeQueueChange(this.db, member.userId, change, actionId)),
+      ),
       writeQueueNotifications(this.db, member, changes),
     ]);
     this.events.push(...notificationEvents);
+  }
+
+  /** Resolves to the `actionId` with which the caller can undo `change`. */
+  async saveUndoableChange(change: QueueChange): Promise<string> {
+    const actionId = generateId();
+    await this.saveChanges([change], actionId);
+    return actionId;
   }
 }
 

@@ -1,9 +1,9 @@
 import { createFieldError, DomainError, type Envelope, type RoomRequest } from '@turnwell/domain';
 import { createTextSchema, parseInput } from '@turnwell/domain/inputs';
 import { RateLimiterMemory } from 'rate-limiter-flexible';
-import { z } from 'zod';
 import type { Logger } from '../../shared/logger';
 import { toFailureEnvelope } from '../../shared/middlewares/errorHandler';
+import { displayAccessSchema } from '../board/board.validation';
 import type { SocketAccess } from './socket.access';
 import type { ClientSocket } from './socket.types';
 
@@ -12,9 +12,8 @@ const MAX_ROOMS_PER_SOCKET = 32;
 const MAX_MESSAGES_PER_WINDOW = 100;
 const MESSAGE_WINDOW_SECONDS = 10;
 
-const roomRequestSchema = z.object({
+const roomRequestSchema = displayAccessSchema.extend({
   room: createTextSchema('Room', 1, 100),
-  displayKey: createTextSchema('Display key', 0, 200).nullish(),
 });
 
 async function handleMessage(
