@@ -1,9 +1,9 @@
 import { useIsFocused } from 'expo-router';
-import type { ReactNode, Ref } from 'react';
+import type { ReactNode } from 'react';
 import { KeyboardAvoidingView, ScrollView, View } from 'react-native';
 import { SafeAreaView, type Edge } from 'react-native-safe-area-context';
-import { Button, Column, createThemedStyles, Row, Text } from '@/components/ui';
-import { MAX_HEADING_SCALE, sizes, spacing } from '@/constants/tokens';
+import { Button, Column, createThemedStyles, Row, TitleBlock } from '@/components/ui';
+import { sizes, spacing } from '@/constants/tokens';
 import { ConnectionBanner } from './ConnectionBanner';
 import { goBack } from './navigation';
 
@@ -18,7 +18,6 @@ export interface ScreenProps {
   /** For content that scrolls itself, such as a PagedList. It gets no padding. */
   isFixed?: boolean;
   isWide?: boolean;
-  scrollRef?: Ref<ScrollView>;
   children: ReactNode;
 }
 
@@ -32,7 +31,6 @@ export function Screen({
   footer,
   isFixed,
   isWide,
-  scrollRef,
   children,
 }: ScreenProps): ReactNode {
   const styles = useStyles();
@@ -47,26 +45,12 @@ export function Screen({
             {!isTab && (
               <Button label="Back" icon="arrow-left" variant="ghost" isIconOnly onPress={goBack} />
             )}
-            <Column gap="none" isFlexible>
-              <Text
-                role="heading"
-                variant={isTab ? 'title' : 'heading'}
-                numberOfLines={2}
-                maxFontSizeMultiplier={MAX_HEADING_SCALE}
-              >
-                {title}
-              </Text>
-              {subtitle ? (
-                <Text
-                  variant="small"
-                  isSecondary
-                  numberOfLines={2}
-                  maxFontSizeMultiplier={MAX_HEADING_SCALE}
-                >
-                  {subtitle}
-                </Text>
-              ) : null}
-            </Column>
+            <TitleBlock
+              title={title}
+              subtitle={subtitle}
+              variant={isTab ? 'title' : 'heading'}
+              numberOfLines={2}
+            />
             {headerAction}
           </Row>
         </Column>
@@ -74,7 +58,6 @@ export function Screen({
           <View style={[column, styles.screen]}>{children}</View>
         ) : (
           <ScrollView
-            ref={scrollRef}
             tabIndex={0}
             keyboardShouldPersistTaps="handled"
             contentContainerStyle={[column, styles.content]}

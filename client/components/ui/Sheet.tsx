@@ -1,12 +1,12 @@
 import { createContext, use, useEffect, useState, type ReactNode } from 'react';
 import { KeyboardAvoidingView, Modal, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { MAX_HEADING_SCALE, radius, shadows, sizes, spacing } from '@/constants/tokens';
+import { radius, shadows, sizes, spacing } from '@/constants/tokens';
 import { Button } from './Button';
 import { useOpenerFocus } from './keyboardFocus';
 import { SheetPanel, SheetRoot } from './SheetMotion';
 import { Column } from './Stack';
-import { Text } from './Text';
+import { TitleBlock } from './TitleBlock';
 import { createThemedStyles, useIsWide } from './theme';
 
 export interface SheetProps {
@@ -35,26 +35,7 @@ export function Sheet({ title, subtitle, onClose, children, footer }: SheetProps
 
   const header = (
     <View style={styles.header}>
-      <Column gap="none" isFlexible>
-        <Text
-          role="heading"
-          aria-level={2}
-          variant="heading"
-          maxFontSizeMultiplier={MAX_HEADING_SCALE}
-        >
-          {title}
-        </Text>
-        {subtitle ? (
-          <Text
-            variant="small"
-            isSecondary
-            numberOfLines={2}
-            maxFontSizeMultiplier={MAX_HEADING_SCALE}
-          >
-            {subtitle}
-          </Text>
-        ) : null}
-      </Column>
+      <TitleBlock title={title} subtitle={subtitle} aria-level={2} />
       <Button label="Close" icon="x" variant="ghost" isIconOnly onPress={onClose} />
     </View>
   );

@@ -25,6 +25,7 @@ export * from './SwitchRow';
 export * from './Text';
 export * from './TextField';
 export * from './theme';
+export * from './TitleBlock';
 export * from './toast';
 export * from './Touchable';
 export * from './useConfirmation';
