@@ -1,9 +1,15 @@
-import { StyleSheet, useColorScheme, useWindowDimensions } from 'react-native';
+import { Appearance, StyleSheet, useWindowDimensions } from 'react-native';
+import { create } from 'zustand';
 import { themeColors, type Colors } from '@/constants/colors';
 import { sizes } from '@/constants/tokens';
 
+// One subscription for the app. On web, `useColorScheme` reads the media query in every render and
+// adds a listener per component.
+const useAppearance = create(() => ({ colorScheme: Appearance.getColorScheme() }));
+Appearance.addChangeListener(({ colorScheme }) => useAppearance.setState({ colorScheme }));
+
 function useThemeName(): keyof typeof themeColors {
-  return useColorScheme() === 'dark' ? 'dark' : 'light';
+  return useAppearance().colorScheme === 'dark' ? 'dark' : 'light';
 }
 
 export function useColors(): Colors {
