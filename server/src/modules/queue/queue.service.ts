@@ -10,7 +10,7 @@ import * as actions from '@turnwell/domain/queue';
 import type { ClinicScope } from '../../shared/context';
 import { readAppointments, readQueueState } from './queue.reader';
 import type { QueueSelection } from './queue.store';
-import { runScheduleTransaction, type ScheduleTransaction } from './queue.transaction';
+import { runScheduleTransaction } from './queue.transaction';
 import { findUndoSnapshot } from './undo.store';
 
 type QueueAction<Input> = (queue: actions.Queue, input: Input, now: string) => actions.QueueChange;
@@ -20,27 +20,22 @@ type QueueService<Input, Result> = (
   input: Input,
 ) => Promise<Result>;
 
-async function saveAndReadState(
-  transaction: ScheduleTransaction,
-  change: actions.QueueChange,
-): Promise<QueueState> {
-  const [, state] = await Promise.all([
-    transaction.saveChanges([change]),
-    readQueueState(transaction.db, change.after),
-  ]);
-  return state;
-}
-
 function createQueueService<Input>(
   action: QueueAction<Input>,
   selection?: QueueSelection,
 ): QueueService<Input, QueueState> {
   return (scope, scheduleId, input) =>
-    runScheduleTransaction(scope, { ...selection, scheduleIds: [scheduleId] }, (transaction) =>
-      saveAndReadState(
-        transaction,
-        action(transaction.getQueue(scheduleId), input, transaction.now),
-      ),
+    runScheduleTransaction(
+      scope,
+      { ...selection, scheduleIds: [scheduleId] },
+      async (transaction) => {
+        const change = action(transaction.getQueue(scheduleId), input, transaction.now);
+        const [, state] = await Promise.all([
+          transaction.saveChanges([change]),
+          readQueueState(transaction.db, change.after),
+        ]);
+        return state;
+      },
     );
 }
 

@@ -103,7 +103,7 @@ export function createSocketGateway(
           );
       }
     },
-    onReconnect: () => {
+    onEventLoss: () => {
       enqueueReview(() => true);
       enqueueDelivery(broadcastAllBoards);
     },

@@ -17,7 +17,7 @@ export type BusEvent =
 export interface BusSubscriber {
   onEvent: (event: BusEvent) => void;
   /** Events may have been lost: this connection was down, or another process's ended. */
-  onReconnect: () => void;
+  onEventLoss: () => void;
 }
 
 const CHANNEL = 'turnwell_events';
@@ -107,7 +107,7 @@ export class EventBus {
       try {
         await this.connect(subscriber);
         this.publish([]);
-        subscriber.onReconnect();
+        subscriber.onEventLoss();
       } catch {
         await delay(RECONNECT_DELAY_MS);
       }
@@ -115,8 +115,8 @@ export class EventBus {
   }
 
   /**
-   * A process that dies between a commit and its NOTIFY never publishes that event, so the loss of a
-   * peer counts as a reconnect. The query also detects a connection that died without closing.
+   * A process that dies between a commit and its NOTIFY never publishes that event, so a missing
+   * peer counts as event loss. The query also detects a connection that died without closing.
    */
   private async checkPeers(subscriber: BusSubscriber): Promise<void> {
     const { client } = this;
@@ -129,7 +129,7 @@ export class EventBus {
           where datname = current_database() and application_name = '${CHANNEL}'`,
       });
       this.peerProcessIds = new Set(rows.map(({ pid }) => pid));
-      if (previousIds.some((id) => !this.peerProcessIds.has(id))) subscriber.onReconnect();
+      if (previousIds.some((id) => !this.peerProcessIds.has(id))) subscriber.onEventLoss();
     } catch (error) {
       this.closeBrokenClient(client, error);
     }
