@@ -1,7 +1,7 @@
 import { vi } from 'vitest';
 
 /** Resolves when no job is pending, so that no mail job writes after it. */
-export function waitForJobs(server) {
+function waitForJobs(server) {
   const isIdle = async () => (await server.query('select from graphile_worker.jobs')).length === 0;
   return vi.waitUntil(isIdle, { timeout: 20_000, interval: 10 });
 }

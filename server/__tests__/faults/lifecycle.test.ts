@@ -1,12 +1,12 @@
 import { expect, test } from 'vitest';
 import { createApiClient } from '#support';
+import { measureDuration } from '../../dev/measureDuration';
 import journal from '../../migrations/meta/_journal.json';
 import {
   checkDeadline,
   createWorkloadClinic,
   holdLock,
   IS_FULL_RUN,
-  measureDuration,
   openBoards,
   startDeployment,
   waitForBlockedQueries,

@@ -3,14 +3,9 @@ import { connect, createServer } from 'node:net';
 import { pipeline } from 'node:stream';
 import { expect, onTestFinished, test } from 'vitest';
 import { createAccount, createApiClient } from '#support';
+import { measureDuration } from '../../dev/measureDuration';
 import { startListening } from '../../src/shared/http/listener';
-import {
-  checkDeadline,
-  expectServersRunning,
-  IS_FULL_RUN,
-  measureDuration,
-  startDeployment,
-} from './support';
+import { checkDeadline, expectServersRunning, IS_FULL_RUN, startDeployment } from './support';
 
 /** Starts a server and a reset mail whose SMTP connection waits until it is forwarded or closed. */
 async function startPendingMail(deployment) {

@@ -2,6 +2,7 @@ import { randomInt } from 'node:crypto';
 import { setTimeout as delay } from 'node:timers/promises';
 import { expect, test } from 'vitest';
 import { bindToClinic } from '#support';
+import { measureDuration } from '../../dev/measureDuration';
 import {
   checkDeadline,
   createWorkloadClinic,
@@ -10,7 +11,6 @@ import {
   holdCommits,
   holdLock,
   IS_FULL_RUN,
-  measureDuration,
   openBoards,
   reportFigures,
   startDeployment,

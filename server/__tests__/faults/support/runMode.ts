@@ -14,9 +14,3 @@ export function checkDeadline(label, durationsMs, deadlineMs) {
   console.info(`${label}: at most ${maximumMs} ms in ${durationsMs.length} samples`);
   expect.soft(maximumMs, label).toBeLessThanOrEqual(deadlineMs);
 }
-
-export async function measureDuration(work) {
-  const startTime = performance.now();
-  await work();
-  return performance.now() - startTime;
-}
